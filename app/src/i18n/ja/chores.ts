@@ -1,0 +1,3 @@
+import type { chores as english } from '../en/chores';
+
+export const chores: typeof english = {};

@@ -1,0 +1,3 @@
+import type { settle as english } from '../en/settle';
+
+export const settle: typeof english = {};

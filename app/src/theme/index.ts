@@ -1,0 +1,14 @@
+export { getMemberColorNames, type ColorName, type Colors, type ColorScheme } from './colors';
+export { createThemedStyles } from './createThemedStyles';
+export { fonts, useAppFonts } from './fonts';
+export { radii, sizes, spacing } from './metrics';
+export {
+  appearances,
+  InvertedThemeProvider,
+  ThemeProvider,
+  useAppearancePreference,
+  useTheme,
+  type Appearance,
+  type Theme,
+} from './ThemeProvider';
+export type { TextVariant } from './typography';
