@@ -1,0 +1,132 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` as the accessible name only, for a field whose context explains it. */
+  hideLabel?: boolean;
+  /** A link at the end of the label's line. */
+  labelAccessory?: ReactNode;
+  /** Fixed text before the value, such as a currency symbol. */
+  prefix?: string;
+  hint?: string;
+  /** Replaces the hint and is announced. */
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled input with its error beneath. With `secureTextEntry` it has a reveal button. */
+export function TextField({
+  label,
+  hideLabel = false,
+  labelAccessory,
+  prefix,
+  hint,
+  error,
+  secureTextEntry = false,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <View style={styles.labelRow}>
+          <Text aria-hidden variant="label" style={styles.label}>
+            {label}
+          </Text>
+          {labelAccessory}
+        </View>
+      )}
+      <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
+        {prefix !== undefined && <Text style={styles.prefix}>{prefix}</Text>}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primary}
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            prefix !== undefined && styles.prefixedInput,
+            props.multiline && styles.multiline,
+            style,
+          ]}
+          {...props}
+        />
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? EyeOff : Eye}
+            label={t(isRevealed ? 'hidePassword' : 'showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={styles.reveal}
+          />
+        )}
+      </View>
+      {!!error && (
+        <Text role="alert" aria-live="polite" variant="caption" color="error">
+          {error}
+        </Text>
+      )}
+      {!error && !!hint && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flex: 1 },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.primary },
+  invalid: { borderColor: colors.error },
+  prefix: { paddingLeft: spacing.md, fontSize: 16 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 4,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 12,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+    // The frame's border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  prefixedInput: { paddingLeft: 2 },
+  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  reveal: { marginRight: spacing.xs },
+}));
