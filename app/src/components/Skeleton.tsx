@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { DimensionValue } from 'react-native';
-import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { radii, useTheme } from '@/theme';
 
@@ -10,12 +10,12 @@ interface SkeletonProps {
   radius?: number;
 }
 
-const pulse: CSSAnimationProperties = {
+const pulse = {
   animationName: { to: { opacity: 0.45 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 /** A pulsing block that stands where content will load. */
 export function Skeleton({ height, width, radius = radii.card }: SkeletonProps): ReactNode {
