@@ -1,0 +1,19 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** Chromium itself logs every refused or interrupted request, which tests cause on purpose. */
+const expectedMessagePatterns = [
+  /^Failed to load resource: the server responded with a status of 4\d\d/,
+  /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/,
+  /^WebSocket connection to .* failed/,
+];
+
+/** Appends the console errors, warnings and uncaught exceptions of `context` to `problems`. */
+export function recordConsoleProblems(context: BrowserContext, problems: string[]): void {
+  context.on('weberror', (webError) => problems.push(`uncaught: ${webError.error().stack}`));
+  context.on('console', (message) => {
+    const isProblem = message.type() === 'error' || message.type() === 'warning';
+    if (isProblem && !expectedMessagePatterns.some((pattern) => pattern.test(message.text()))) {
+      problems.push(`${message.type()}: ${message.text()}`);
+    }
+  });
+}
