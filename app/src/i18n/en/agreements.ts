@@ -1,1 +1,21 @@
-export const agreements = {};
+export const agreements = {
+  agree: 'Agree',
+  change: 'Change it',
+  next: 'Next change',
+  agreed: 'Agreed.',
+  position: '{{label}} · {{position}} of {{total}}',
+  labels: {
+    choreCreated: '{{name}} added a chore',
+    valueChanged: '{{name}} changed a value',
+    rulesChanged: '{{name}} changed the rules',
+    valueAndRulesChanged: '{{name}} changed a value and rules',
+    costChanged: '{{name}} changed essential costs',
+  },
+  amount: '{{subject}}, <accent>{{amount}}</accent>',
+  amountChange: '{{subject}}, {{previousAmount}} → <accent>{{amount}}</accent>',
+  ownCosts: 'Your monthly costs',
+  memberCosts: "{{name}}'s monthly costs",
+  rules: '“{{note}}”',
+  noRules: 'No rules',
+  rulesChange: '{{previousRules}} → {{rules}}',
+};

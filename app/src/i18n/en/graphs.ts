@@ -1,1 +1,44 @@
-export const graphs = {};
+export const graphs = {
+  label: 'Graphs',
+  headline: {
+    unknown: 'How the work <accent>adds up</accent> over time.',
+    day: {
+      empty: 'Nothing earned in these <accent>seven days</accent>.',
+      tied: '<accent>{{total}} days</accent> tied for your busiest.',
+      current: '<accent>Today</accent> is your busiest day so far.',
+      past: '<accent>{{name}}</accent> was your busiest day.',
+    },
+    week: {
+      empty: 'Nothing earned in these <accent>six weeks</accent>.',
+      tied: '<accent>{{total}} weeks</accent> tied for your busiest.',
+      current: '<accent>This week</accent> is your busiest so far.',
+      past: '<accent>{{name}}</accent> was your busiest week.',
+    },
+    month: {
+      empty: 'Nothing earned in these <accent>six months</accent>.',
+      tied: '<accent>{{total}} months</accent> tied for your busiest.',
+      current: '<accent>This month</accent> is your busiest so far.',
+      past: '<accent>{{name}}</accent> was your busiest month.',
+    },
+  },
+  intervalLabel: 'Earnings by',
+  intervals: { day: 'Day', week: 'Week', month: 'Month' },
+  earlier: 'Earlier',
+  later: 'Later',
+  summary: '{{subject}}: {{values}}',
+  separator: ', ',
+  earningsEmpty: 'No chore earnings on these dates.',
+  empty: 'Log a chore, and your graphs start here.',
+  logChore: 'Log chore',
+  counts: {
+    heading: 'What got done',
+    periodLabel: 'Period: {{period}}',
+    periodTitle: 'Pick a <accent>period</accent>.',
+    currentPeriod: 'Current period',
+    summary_one: '{{count}} chore done',
+    summary_other: '{{count}} chores done',
+    other: 'Other',
+    earned: 'Earned in this period',
+    empty: 'No chores logged in this period.',
+  },
+};
