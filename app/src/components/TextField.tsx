@@ -17,6 +17,8 @@ export interface TextFieldProps extends TextInputProps {
   labelAccessory?: ReactNode;
   /** Fixed text before the value, such as a currency symbol. */
   prefix?: string;
+  /** Covers the value while the field lacks the focus. Swapping the value would move the caret. */
+  displayValue?: string;
   hint?: string;
   /** Replaces the hint and is announced. */
   error?: string;
@@ -29,6 +31,7 @@ export function TextField({
   hideLabel = false,
   labelAccessory,
   prefix,
+  displayValue,
   hint,
   error,
   secureTextEntry = false,
@@ -79,6 +82,13 @@ export function TextField({
           ]}
           {...props}
         />
+        {displayValue !== undefined && !isFocused && (
+          <View aria-hidden style={styles.cover}>
+            <Text numberOfLines={1} style={styles.coverText}>
+              {displayValue}
+            </Text>
+          </View>
+        )}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? EyeOff : Eye}
@@ -126,6 +136,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  coverText: { fontSize: 16 },
   prefixedInput: { paddingLeft: 2 },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
   reveal: { marginRight: spacing.xs },

@@ -1,4 +1,4 @@
-import { convertDigitsToLatin, normalizeNumberText } from './characters';
+import { normalizeNumberText } from './characters';
 import { getNumberFormatter } from './intl';
 
 /** An integer in the currency's minor unit: 150 is ¥150, or $1.50. */
@@ -46,20 +46,6 @@ export function formatShortAmount(amount: Amount, format: AmountFormat): string 
 /** "+$30.00", "−$30.00"; zero has no sign. */
 export function formatSignedAmount(amount: Amount, format: AmountFormat): string {
   return (amount > 0 ? '+' : '') + formatAmount(amount, format);
-}
-
-export interface AmountParts {
-  whole: string;
-  /** From the decimal separator to the end, or empty for a currency without a minor unit. */
-  fraction: string;
-}
-
-/** Splits `formatAmount`'s text for two-tone display: "$1,180" and ".00". */
-export function splitAmount(amount: Amount, format: AmountFormat): AmountParts {
-  const text = formatAmount(amount, format);
-  const separatorIndex =
-    format.currencyDigits === 0 ? text.length : convertDigitsToLatin(text).search(/\D\d+\D*$/);
-  return { whole: text.slice(0, separatorIndex), fraction: text.slice(separatorIndex) };
 }
 
 /**

@@ -43,7 +43,7 @@ export const chores = {
     icon: 'Icon',
     iconTitle: 'Pick an <accent>icon</accent>.',
     active: 'Active',
-    activeDescription: "Turn it off to hide it when you log a chore.",
+    activeDescription: 'Turn it off to hide it when you log a chore.',
     valueNotice: "A new value doesn't change what's already logged.",
     agreementNotice: 'It applies right away, and {{name}} is asked to agree.',
     create: 'Add chore',

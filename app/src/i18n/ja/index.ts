@@ -6,6 +6,7 @@ import { chores } from './chores';
 import { common } from './common';
 import { entries } from './entries';
 import { errors } from './errors';
+import { formats } from './formats';
 import { graphs } from './graphs';
 import { history } from './history';
 import { home } from './home';
@@ -23,6 +24,7 @@ export const ja = {
   common,
   entries,
   errors,
+  formats,
   graphs,
   history,
   home,
