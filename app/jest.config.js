@@ -6,6 +6,7 @@ const untranspiledPackages = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
+  'country-to-currency',
   'gifted-charts-core',
   'react-error-boundary',
   'uuid',

@@ -1,1 +1,45 @@
-export const pairing = {};
+export const pairing = {
+  start: {
+    label: 'Welcome, {{name}}',
+    title: 'It takes <accent>two</accent>.',
+    description: 'One of you creates the household. The other joins it with a code.',
+    createSection: 'First one here',
+    create: 'Create a household',
+    joinSection: 'Invited by your partner',
+    join: 'I have a code',
+    signedInAs: 'Signed in as {{email}}',
+  },
+  invite: {
+    label: 'Your household is ready',
+    title: 'Now, invite your <accent>other half</accent>.',
+    code: 'Invite code',
+    validUntilToday: 'Valid for 24 h, until today at {{time}}',
+    validUntilTomorrow: 'Valid for 24 h, until tomorrow at {{time}}',
+    expired: 'This code has expired.',
+    missing: 'Make a code for your partner to join with.',
+    copy: 'Copy',
+    copied: 'Code copied.',
+    renew: 'Make a new code',
+    renewed: 'Your new code is ready. Earlier ones no longer work.',
+    shareMessage:
+      'Join me on Evenkeep. Our invite code is {{code}}. If you have the app, open {{link}}',
+    wait: 'You can start logging chores while you wait.',
+    goHome: 'Go to Home',
+    joinedLabel: '{{name}} has joined',
+    joinedTitle: "You're in this <accent>together</accent>.",
+  },
+  join: {
+    label: 'Join a household',
+    title: "Enter your partner's <accent>code</accent>.",
+    hint: 'Your partner finds it in Settings, under Invite code.',
+    submit: 'Join household',
+    invalid: 'A code has 6 letters or digits.',
+    leftBehind: 'What you leave behind',
+    confirmTitle: 'Delete this household and join theirs?',
+    confirmMessage:
+      "Your chores, entries and costs here are deleted and don't come with you. This can't be undone.",
+    confirm: 'Delete and join',
+    alreadyPaired: 'You already share a household.',
+    alreadyPairedHint: 'To join another, leave this one in Settings first.',
+  },
+};
