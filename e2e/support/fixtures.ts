@@ -30,9 +30,13 @@ interface Fixtures {
 }
 
 /** Where the dev entry's browser token store keeps the session. */
-const SESSION_STORAGE_KEY = 'evenkeep.sessionToken';
+const SESSION_STORAGE_KEY = 'evenkeep.session';
 
 const browserLocales = { en: 'en-US', ja: 'ja-JP' };
+
+function serializeSession({ token, userId }: TestUser): string {
+  return JSON.stringify({ version: 1, token, userId, issuedAtMs: Date.now() });
+}
 
 export const test = baseTest.extend<TestOptions & Fixtures>({
   language: ['en', { option: true }],
@@ -48,7 +52,9 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     const consoleProblems: string[] = [];
 
     await use(async (user) => {
-      const localStorage = user ? [{ name: SESSION_STORAGE_KEY, value: user.token }] : [];
+      const localStorage = user
+        ? [{ name: SESSION_STORAGE_KEY, value: serializeSession(user) }]
+        : [];
       const context = await browser.newContext({
         locale: browserLocales[language],
         storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasErrorCode } from '@/api/RequestError';
 import { spacing } from '@/theme';
 
 import { ErrorState } from './ErrorState';
 
 interface QueryStateProps<Data> {
-  query: Pick<UseQueryResult, 'isError' | 'isPaused' | 'isFetching'> & {
+  query: Pick<UseQueryResult, 'error' | 'isFetching'> & {
     data: Data | undefined;
     refetch: () => unknown;
   };
@@ -22,7 +23,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
   const { t } = useTranslation();
 
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
+  if (hasErrorCode(query.error, 'offline')) {
     return (
       <ErrorState
         title={t('offline.title')}
@@ -31,7 +32,7 @@ export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<
       />
     );
   }
-  if (query.isError) return <ErrorState onRetry={query.refetch} isRetrying={query.isFetching} />;
+  if (query.error) return <ErrorState onRetry={query.refetch} isRetrying={query.isFetching} />;
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.skeleton}>
       {skeleton}

@@ -1,8 +1,13 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import { useTheme } from '@/theme';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useSession } from '@/context/SessionContext';
+import { useAccount } from '@/hooks/useAccount';
+import { radii, useTheme } from '@/theme';
 
 import { authRoutes } from './authRoutes';
 import { choreRoutes } from './choreRoutes';
@@ -14,27 +19,53 @@ import { settlementRoutes } from './settlementRoutes';
 import { navigationRef, Stack } from './stack';
 import { StackHeader } from './StackHeader';
 import { TabNavigator } from './TabNavigator';
+import { usePushNavigation } from './usePushNavigation';
 
-interface RootNavigatorProps {
-  isSignedIn: boolean;
-  household: { splitEnabled: boolean } | null;
+/** Stands in for the navigator until a signed-in user's account is known. */
+function AccountLoadingScreen(): ReactNode {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+  const skeleton = (
+    <>
+      <Skeleton height={96} width="70%" />
+      <Skeleton height={144} radius={radii.hero} />
+      <Skeleton height={190} />
+    </>
+  );
+  return (
+    <Screen>
+      <QueryState query={useAccount()} skeleton={skeleton}>
+        {() => null}
+      </QueryState>
+    </Screen>
+  );
 }
 
 /** Offers only the routes that the session allows, so a change of session moves the user. */
-export function RootNavigator({ isSignedIn, household }: RootNavigatorProps): ReactNode {
+export function RootNavigator(): ReactNode {
+  const isSignedIn = useSession().userId !== null;
+  const account = useAccount().data;
+  const household = account?.household;
+  const [isReady, setIsReady] = useState(false);
+  usePushNavigation(isReady && !!household);
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [scheme, colors]);
 
+  if (isSignedIn && !account) return <AccountLoadingScreen />;
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={hideSplashScreen}
+      onReady={() => {
+        setIsReady(true);
+        hideSplashScreen();
+      }}
     >
       <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
         {!isSignedIn && authRoutes}

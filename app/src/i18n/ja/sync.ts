@@ -1,3 +1,29 @@
-import type { sync as english } from '../en/sync';
-
-export const sync: typeof english = {};
+export const sync = {
+  pending: '同期待ち',
+  offline: 'オフラインです。保存済みの内容を表示しています。',
+  offlinePending_one: 'オフラインです。接続後に1件を同期します。',
+  offlinePending_other: 'オフラインです。接続後に{{count}}件を同期します。',
+  unreachable: '接続できません。保存済みの内容を表示しています。',
+  unreachablePending_one: '接続できません。つながり次第、1件を同期します。',
+  unreachablePending_other: '接続できません。つながり次第、{{count}}件を同期します。',
+  notice: {
+    create: '「{{chore}}」を保存できませんでした',
+    edit: '「{{chore}}」の変更を保存できませんでした',
+    delete: '「{{chore}}」を削除できませんでした',
+    logNow: '今の日時で記録',
+    dismiss: '閉じる',
+  },
+  live: {
+    entry_created: '{{name}}さんが「{{chore}}」を記録しました。',
+    entry_updated: '{{name}}さんが「{{chore}}」を編集しました。',
+    entry_deleted: '{{name}}さんが「{{chore}}」を削除しました。',
+    entry_thanked: '{{name}}さんから「{{chore}}」にありがとうが届きました。',
+  },
+  push: {
+    channelName: '世帯のお知らせ',
+    promptLabel: '通知',
+    prompt: '{{name}}さんの記録を通知で受け取りますか？',
+    allow: 'オンにする',
+    decline: 'あとで',
+  },
+};
