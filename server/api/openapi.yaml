@@ -4,11 +4,13 @@ info:
   version: 1.0.0
   description: |
     Amounts are integers in the household currency's minor unit. Dates are calendar days in the
-    household's time zone. Text lengths count Unicode code points after trimming.
+    household's time zone. Text lengths count Unicode code points after trimming;
+    passwords are not trimmed.
 
     Every response has an `X-Server-Time` header (RFC 3339, with milliseconds), from which
     clients correct their clock. An id from another household answers 404 `not_found`. A
-    household route answers 409 `household_required` to a user without one.
+    user without a household gets 409 `household_required` from every authenticated operation
+    that is not marked `x-household-optional`.
 security:
   - bearerAuth: []
 paths:
@@ -55,6 +57,7 @@ paths:
   /auth/signout:
     post:
       operationId: signOut
+      x-household-optional: true
       tags: [auth]
       summary: Revoke this session, its push token and its WebSocket
       responses:
@@ -64,6 +67,7 @@ paths:
   /auth/refresh:
     post:
       operationId: refreshSession
+      x-household-optional: true
       tags: [auth]
       summary: Extend this session and issue a new token
       responses:
@@ -113,6 +117,7 @@ paths:
   /account:
     get:
       operationId: getAccount
+      x-household-optional: true
       tags: [account]
       summary: Get the user and their household
       responses:
@@ -124,6 +129,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteAccount
+      x-household-optional: true
       tags: [account]
       summary: Delete the account and anonymise its history
       description: >-
@@ -140,6 +146,7 @@ paths:
   /account/email:
     put:
       operationId: changeEmail
+      x-household-optional: true
       tags: [account]
       summary: Change the email address
       description: >-
@@ -159,6 +166,7 @@ paths:
   /account/password:
     put:
       operationId: changePassword
+      x-household-optional: true
       tags: [account]
       summary: Change the password and revoke the other sessions
       description: >-
@@ -175,6 +183,7 @@ paths:
   /account/push-token:
     put:
       operationId: registerPushToken
+      x-household-optional: true
       tags: [push]
       summary: Bind a native device token to this session
       description: >-
@@ -190,6 +199,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deletePushToken
+      x-household-optional: true
       tags: [push]
       summary: Remove this session's device token
       responses:
@@ -199,6 +209,7 @@ paths:
   /account/photo:
     put:
       operationId: uploadPhoto
+      x-household-optional: true
       tags: [photos]
       summary: Set the profile photo
       description: >-
@@ -218,6 +229,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deletePhoto
+      x-household-optional: true
       tags: [photos]
       summary: Remove the profile photo
       responses:
@@ -230,6 +242,7 @@ paths:
   /members/{id}/photo:
     get:
       operationId: getMemberPhoto
+      x-household-optional: true
       tags: [photos]
       summary: Get a household member's photo
       parameters:
@@ -248,6 +261,7 @@ paths:
   /households:
     post:
       operationId: createHousehold
+      x-household-optional: true
       tags: [households]
       summary: Create a household with the sample chores and an invite code
       description: >-
@@ -267,6 +281,7 @@ paths:
   /households/join:
     post:
       operationId: joinHousehold
+      x-household-optional: true
       tags: [households]
       summary: Join a household by invite code
       description: >-
@@ -322,6 +337,7 @@ paths:
   /settings:
     put:
       operationId: updateSettings
+      x-household-optional: true
       tags: [settings]
       summary: Change the settings that the body names
       description: >-
@@ -853,6 +869,7 @@ paths:
   /events:
     get:
       operationId: streamEvents
+      x-household-optional: true
       tags: [events]
       summary: Open the WebSocket of household events
       responses:
@@ -960,10 +977,12 @@ components:
     NewPassword:
       description: At least 8 characters and at most 72 bytes.
       type: string
+      format: password
       minLength: 8
       maxLength: 72
     Password:
       type: string
+      format: password
       minLength: 1
       maxLength: 1024
     DisplayName:

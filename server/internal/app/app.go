@@ -1,0 +1,44 @@
+// Package app builds the API server from its dependencies. Both entry points and the tests call it.
+package app
+
+import (
+	"log/slog"
+	"net/http"
+
+	"gorm.io/gorm"
+
+	"evenkeep/server/internal/account"
+	"evenkeep/server/internal/activity"
+	"evenkeep/server/internal/clock"
+	"evenkeep/server/internal/config"
+	"evenkeep/server/internal/event"
+	"evenkeep/server/internal/household"
+	"evenkeep/server/internal/httpapi"
+	"evenkeep/server/internal/period"
+	"evenkeep/server/internal/ratelimit"
+)
+
+// Dependencies holds what an entry point hands in.
+type Dependencies struct {
+	Config config.Config
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Logger *slog.Logger
+	Events event.Sink
+}
+
+// NewServices builds the services. They keep no state, so several sets may share one database.
+func NewServices(d Dependencies) httpapi.Services {
+	return httpapi.Services{
+		Accounts:   account.NewService(d.DB, d.Clock, d.Events, d.Config),
+		Activity:   activity.NewService(d.DB),
+		Households: household.NewService(d.DB, d.Clock, d.Events),
+		Limiter:    ratelimit.NewLimiter(d.DB, d.Clock, d.Config),
+		Periods:    period.NewService(d.DB, d.Clock, d.Events),
+	}
+}
+
+// NewHandler builds the HTTP handler of the whole API.
+func NewHandler(d Dependencies) (http.Handler, error) {
+	return httpapi.NewRouter(d.Config, d.DB, d.Clock, d.Logger, NewServices(d))
+}

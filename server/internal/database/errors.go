@@ -1,0 +1,24 @@
+package database
+
+import (
+	"context"
+	"database/sql/driver"
+	"errors"
+	"io"
+	"net"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or too slow.
+func IsUnavailable(err error) bool {
+	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return pgerrcode.IsOperatorIntervention(serverError.Code) || pgerrcode.IsInsufficientResources(serverError.Code)
+	}
+	_, isNetworkError := errors.AsType[net.Error](err)
+	return isNetworkError ||
+		errors.Is(err, context.Canceled) ||
+		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, io.ErrUnexpectedEOF)
+}

@@ -1,0 +1,126 @@
+package household
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"evenkeep/server/api"
+	"evenkeep/server/internal/activity"
+	"evenkeep/server/internal/clock"
+	"evenkeep/server/internal/event"
+	"evenkeep/server/internal/membership"
+	"evenkeep/server/internal/model"
+	"evenkeep/server/internal/period"
+)
+
+// PreviewLeave reports what the user would leave behind.
+func (s *Service) PreviewLeave(ctx context.Context, scope membership.Scope) (api.LeavePreview, error) {
+	// A period that has just ended with the split off no longer counts as unsettled.
+	if _, err := period.GetCurrent(ctx, s.db, scope, s.clock.Now()); err != nil {
+		return api.LeavePreview{}, err
+	}
+	var preview api.LeavePreview
+	err := s.db.WithContext(ctx).Raw(`
+		SELECT coalesce(sum(amount) FILTER (WHERE periods.state = 'open'), 0)::bigint AS unsettled_earnings,
+		       coalesce(sum(entry_count), 0) AS entry_count
+		FROM daily_totals JOIN periods ON periods.id = period_id
+		WHERE daily_totals.household_id = ? AND user_id = ?`, scope.Household.ID, scope.Self.UserID).Scan(&preview).Error
+	if err != nil {
+		return api.LeavePreview{}, fmt.Errorf("sum entries of user %s: %w", scope.Self.UserID, err)
+	}
+	preview.IsLastMember = scope.Partner == nil
+	return preview, nil
+}
+
+// LeaveHousehold ends the user's membership.
+func (s *Service) LeaveHousehold(ctx context.Context, userID uuid.UUID) error {
+	var scope membership.Scope
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if _, err := membership.LockUser(tx, userID); err != nil {
+			return err
+		}
+		scope, err = RemoveMember(tx, s.clock, userID)
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	s.events.NotifyAccessChanged(ctx, userID)
+	s.events.PublishChange(ctx, event.NewChange(scope, api.EventTypeHouseholdChanged))
+	return nil
+}
+
+// RemoveMember ends the user's membership, and deletes the household if nobody remains. It returns
+// the scope that the user had, or ErrHouseholdRequired. tx must hold the user's lock.
+func RemoveMember(tx *gorm.DB, clock clock.Clock, userID uuid.UUID) (membership.Scope, error) {
+	scope, err := membership.Load(tx, userID)
+	if err != nil {
+		return membership.Scope{}, err
+	}
+	if scope, err = membership.Lock(tx, scope); err != nil {
+		return membership.Scope{}, err
+	}
+	if scope.Partner == nil {
+		return scope, deleteHousehold(tx, scope.Household.ID)
+	}
+	return scope, dissolvePair(tx, scope, clock.Now())
+}
+
+// dissolvePair removes scope's member and everything that only the pair could finish.
+func dissolvePair(tx *gorm.DB, scope membership.Scope, now time.Time) error {
+	householdID, userID := scope.Household.ID, scope.Self.UserID
+	if err := cancelCorrections(tx, scope, now); err != nil {
+		return err
+	}
+	if err := tx.Delete(&model.Agreement{}, "household_id = ?", householdID).Error; err != nil {
+		return fmt.Errorf("delete agreements of household %s: %w", householdID, err)
+	}
+	if err := tx.Delete(&model.EssentialCost{HouseholdID: householdID, UserID: userID}).Error; err != nil {
+		return fmt.Errorf("delete essential costs of user %s: %w", userID, err)
+	}
+	if err := tx.Model(&scope.Self).Update("left_at", now).Error; err != nil {
+		return fmt.Errorf("end membership of user %s: %w", userID, err)
+	}
+	return activity.Record(tx, scope, now, model.Activity{Kind: api.ActivityKindMemberLeft})
+}
+
+// cancelCorrections lets each settlement that was reopened, or asked to be, stand as it was.
+func cancelCorrections(tx *gorm.DB, scope membership.Scope, now time.Time) error {
+	var cancelled []struct{ ID, PeriodID uuid.UUID }
+	err := tx.Raw(`
+		UPDATE settlements SET state = 'active', reopen_requested_by = NULL
+		WHERE household_id = ? AND (state = 'reopened' OR (state = 'active' AND reopen_requested_by IS NOT NULL))
+		RETURNING id, period_id`, scope.Household.ID).Scan(&cancelled).Error
+	if err != nil {
+		return fmt.Errorf("cancel corrections of household %s: %w", scope.Household.ID, err)
+	}
+	for _, settlement := range cancelled {
+		settled, err := period.Load(tx, scope.Household.ID, settlement.PeriodID)
+		if err != nil {
+			return err
+		}
+		if err := period.SetState(tx, settled.ID, api.PeriodStateSettled); err != nil {
+			return err
+		}
+		err = activity.Record(tx, scope, now, model.Activity{
+			Kind:         api.ActivityKindReopenCancelled,
+			SettlementID: &settlement.ID,
+			After:        api.ActivityValues{PeriodStart: &settled.DisplayStart, PeriodEnd: &settled.DisplayEnd},
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func deleteHousehold(tx *gorm.DB, householdID uuid.UUID) error {
+	if err := tx.Delete(&model.Household{ID: householdID}).Error; err != nil {
+		return fmt.Errorf("delete household %s: %w", householdID, err)
+	}
+	return nil
+}

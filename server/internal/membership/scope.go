@@ -1,0 +1,97 @@
+// Package membership says which household a user acts in, and holds the lock that orders its writes.
+package membership
+
+import (
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"evenkeep/server/api"
+	"evenkeep/server/internal/apperror"
+	"evenkeep/server/internal/model"
+)
+
+// ErrHouseholdRequired refuses a user who is not a current member.
+var ErrHouseholdRequired = apperror.New(api.ErrorCodeHouseholdRequired, "the user is not a member of a household")
+
+// Scope is a household as one of its members acts in it. Every query filters by Household.ID.
+type Scope struct {
+	Household model.Household
+	Self      model.Membership
+	// Partner is nil for a lone member.
+	Partner *model.Membership
+}
+
+// NewScope returns the scope of userID, given the household's current members.
+func NewScope(household model.Household, members []model.Membership, userID uuid.UUID) (Scope, error) {
+	scope := Scope{Household: household}
+	for _, member := range members {
+		if member.UserID == userID {
+			scope.Self = member
+		} else {
+			scope.Partner = &member
+		}
+	}
+	if scope.Self.UserID != userID {
+		return Scope{}, ErrHouseholdRequired
+	}
+	return scope, nil
+}
+
+// Load returns the scope of userID without a lock, or ErrHouseholdRequired.
+func Load(db *gorm.DB, userID uuid.UUID) (Scope, error) {
+	var household model.Household
+	err := db.Where("id = (SELECT household_id FROM memberships WHERE user_id = ? AND left_at IS NULL)", userID).
+		Find(&household).Error
+	if err != nil {
+		return Scope{}, fmt.Errorf("load household of user %s: %w", userID, err)
+	}
+	return loadScope(db, household, userID)
+}
+
+func loadScope(db *gorm.DB, household model.Household, userID uuid.UUID) (Scope, error) {
+	members, err := ListMembers(db, household.ID)
+	if err != nil {
+		return Scope{}, err
+	}
+	return NewScope(household, members, userID)
+}
+
+// ListMembers returns the household's current members.
+func ListMembers(db *gorm.DB, householdID uuid.UUID) ([]model.Membership, error) {
+	var members []model.Membership
+	if err := db.Where("household_id = ? AND left_at IS NULL", householdID).Find(&members).Error; err != nil {
+		return nil, fmt.Errorf("list members of household %s: %w", householdID, err)
+	}
+	return members, nil
+}
+
+// Members returns the current members by member index.
+func (s Scope) Members() []model.Membership {
+	switch {
+	case s.Partner == nil:
+		return []model.Membership{s.Self}
+	case s.Self.MemberIndex < s.Partner.MemberIndex:
+		return []model.Membership{s.Self, *s.Partner}
+	default:
+		return []model.Membership{*s.Partner, s.Self}
+	}
+}
+
+// PartnerID returns the partner's user id, or nil for a lone member.
+func (s Scope) PartnerID() *uuid.UUID {
+	if s.Partner == nil {
+		return nil
+	}
+	return &s.Partner.UserID
+}
+
+// PairedAt returns when the later of the current members joined.
+func (s Scope) PairedAt() time.Time {
+	if s.Partner != nil && s.Partner.JoinedAt.After(s.Self.JoinedAt) {
+		return s.Partner.JoinedAt
+	}
+	return s.Self.JoinedAt
+}
