@@ -7,6 +7,9 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
+import { createSnapshotSchema } from '@/outbox/graphCache';
+
+import { GraphInterval } from './generated/api.schemas';
 import * as responses from './generated/api.zod';
 import { getQueryPath } from './invalidation';
 
@@ -29,8 +32,10 @@ const persistedSchemas: Record<string, z.ZodType> = {
   '/home': responses.getHomeResponse,
   '/chore-types': responses.listChoreTypesResponse,
   '/agreements': responses.listAgreementsResponse,
-  '/graphs/earnings': responses.getEarningsGraphResponse,
-  '/graphs/chores': responses.getChoreGraphResponse,
+  '/graphs/earnings': createSnapshotSchema(
+    responses.getEarningsGraphResponse.extend({ interval: z.enum(GraphInterval) }),
+  ),
+  '/graphs/chores': createSnapshotSchema(responses.getChoreGraphResponse),
   '/periods': createListSchema(responses.listPeriodsResponse),
   '/periods/:id/preview': responses.getSettlementPreviewResponse,
   '/entries': createListSchema(responses.listEntriesResponse),

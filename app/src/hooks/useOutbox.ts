@@ -4,7 +4,8 @@ import { useOutbox } from '@/context/OutboxContext';
 import type { Notice, OutboxState } from '@/outbox/outboxStorage';
 import { getPendingChanges, type PendingChange } from '@/outbox/pendingEntries';
 
-function useOutboxState(): OutboxState {
+/** Returns the queued writes and the notices. */
+export function useOutboxState(): OutboxState {
   const outbox = useOutbox();
   return useSyncExternalStore(outbox.subscribe, outbox.getState);
 }

@@ -10,6 +10,7 @@ import type { Entry, EntryList, Home } from '@/api/generated/api.schemas';
 import { getHomeQueryIncludeEntryIdsMax } from '@/api/generated/api.zod';
 import { invalidateQueriesFor } from '@/api/invalidation';
 
+import { storeWriteInGraphs } from './graphCache';
 import { Outbox } from './Outbox';
 import { applyChangeToHome, findHomeEntry, getPendingChanges } from './pendingEntries';
 
@@ -57,10 +58,11 @@ export function storeEntryInCache(
 /** Creates a user's outbox, which keeps `queryClient` in step with the writes that it sends. */
 export function createOutbox(userId: string, queryClient: QueryClient): Outbox {
   return new Outbox(userId, {
-    onWriteSynced: async ({ previousEntry }, storedEntry) => {
+    onWriteSynced: async (write, storedEntry) => {
       // A response that is still on its way may predate the write.
       await queryClient.cancelQueries({ queryKey: getGetHomeQueryKey() });
-      storeEntryInCache(queryClient, storedEntry, previousEntry);
+      storeEntryInCache(queryClient, storedEntry, write.previousEntry);
+      storeWriteInGraphs(queryClient, write);
     },
     onFlushed: () => void invalidateQueriesFor(queryClient, 'entry_updated'),
   });

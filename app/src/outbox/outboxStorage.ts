@@ -8,7 +8,7 @@ const formatVersion = 1;
 
 const writeKindSchema = z.enum(['create', 'edit', 'delete']);
 
-const writeSchema = z.object({
+export const writeSchema = z.object({
   kind: writeKindSchema,
   /** The entry as this write leaves it. */
   entry: getEntryResponse,

@@ -1,3 +1,4 @@
+export { getSliceColor } from './chartColors';
 export { getMemberColorNames, type ColorName, type Colors, type ColorScheme } from './colors';
 export { createThemedStyles } from './createThemedStyles';
 export { fonts, useAppFonts } from './fonts';

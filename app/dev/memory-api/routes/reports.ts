@@ -49,15 +49,16 @@ function getEarningsGraph({ query }: MemoryRequest, state: MemoryState): Earning
   const interval = query.interval as GraphInterval;
   const today = parseISO(getToday(state));
   const bucketCount = interval === 'day' ? 7 : 6;
-  const currentStart = {
-    day: today,
-    week: startOfWeek(today, { weekStartsOn: Number(query.weekStart ?? 1) as Day }),
+  const weekStart = startOfWeek(today, { weekStartsOn: Number(query.weekStart ?? 1) as Day });
+  const lastBucketStart = {
+    day: add(weekStart, { days: 6 }),
+    week: weekStart,
     month: startOfMonth(today),
   }[interval];
   const firstOffset = 1 - bucketCount * (Number(query.pageIndex ?? 0) + 1);
 
   function getBucketDate(bucketIndex: number, duration: Duration = {}): string {
-    const bucketStart = add(currentStart, { [`${interval}s`]: firstOffset + bucketIndex });
+    const bucketStart = add(lastBucketStart, { [`${interval}s`]: firstOffset + bucketIndex });
     return format(add(bucketStart, duration), 'yyyy-MM-dd');
   }
 
@@ -71,7 +72,7 @@ function getEarningsGraph({ query }: MemoryRequest, state: MemoryState): Earning
     start: getBucketDate(0),
     end: getBucketDate(bucketCount, { days: -1 }),
     buckets,
-    hasEarlierPage: getHousehold(state).earliestDoneAt.slice(0, 10) < getBucketDate(0),
+    hasEarlierPage: listLiveEntries(state).some(({ localDate }) => localDate < getBucketDate(0)),
   };
 }
 

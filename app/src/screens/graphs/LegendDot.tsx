@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '@/theme';
+
+export function LegendDot({ color }: { color: string }): ReactNode {
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({ dot: { width: 10, height: 10, borderRadius: radii.pill } });
