@@ -10,6 +10,8 @@ import { z } from 'zod';
 import { createSnapshotSchema } from '@/outbox/graphCache';
 
 import { GraphInterval } from './generated/api.schemas';
+import { settleEditsSchema } from '@/lib/settleDraft';
+
 import * as responses from './generated/api.zod';
 import { getQueryPath } from './invalidation';
 
@@ -26,7 +28,7 @@ function createListSchema(pageSchema: z.ZodType): z.ZodType {
   return z.union([pageSchema, infiniteSchema]);
 }
 
-/** The responses that are kept for offline use, by path. */
+/** What is kept for offline use, by path: responses, and the figures typed into Settle. */
 const persistedSchemas: Record<string, z.ZodType> = {
   '/account': responses.getAccountResponse,
   '/home': responses.getHomeResponse,
@@ -38,6 +40,7 @@ const persistedSchemas: Record<string, z.ZodType> = {
   '/graphs/chores': createSnapshotSchema(responses.getChoreGraphResponse),
   '/periods': createListSchema(responses.listPeriodsResponse),
   '/periods/:id/preview': responses.getSettlementPreviewResponse,
+  '/periods/:id/draft': settleEditsSchema,
   '/entries': createListSchema(responses.listEntriesResponse),
   '/activity': createListSchema(responses.listActivityResponse),
   '/settlements': createListSchema(responses.listSettlementsResponse),

@@ -1,6 +1,6 @@
 import { HistoryScreen } from '@/screens/history/HistoryScreen';
-import { SettlementDetailScreen } from '@/screens/history/SettlementDetailScreen';
-import { SettlementResultScreen } from '@/screens/settlementResult/SettlementResultScreen';
+import { SettlementDetailScreen } from '@/screens/settlement/SettlementDetailScreen';
+import { SettlementResultScreen } from '@/screens/settlement/SettlementResultScreen';
 
 import { Stack } from './stack';
 

@@ -1,1 +1,137 @@
-export const settle = {};
+export const settle = {
+  label: 'Settle',
+  title: {
+    ended: 'Time to <accent>even up</accent>.',
+    current: 'The split <accent>so far</accent>.',
+  },
+  openHistory: 'History',
+  switcher: {
+    label: 'Settle · {{period}}',
+    hint: 'Choose another period',
+    title: 'Which <accent>period</accent>?',
+    ended: 'Ready to settle',
+    current: 'Still running',
+    skipped: 'Skipped',
+  },
+  lone: {
+    message: 'Invite your partner.',
+    description: 'It takes two to settle. The chores you log until then still count.',
+    action: 'Get the invite code',
+  },
+  fields: {
+    in: { self: 'Your take-home', partner: "{{name}}'s take-home" },
+    pay: { self: 'Your essentials', partner: "{{name}}'s essentials" },
+    total: 'Household budget',
+  },
+  items: {
+    start: 'Add items',
+    add: 'Add an item',
+    limit: 'A budget can have up to {{max}} items.',
+    sheetLabel: 'Budget item',
+    sheetTitle: "What's in the <accent>budget</accent>?",
+    name: 'Name',
+    namePlaceholder: 'Rent, groceries, power…',
+    nameRequired: 'Give this item a name.',
+    nameTooLong: 'Use {{max}} characters or fewer.',
+    unnamed: 'Unnamed item',
+    amount: 'Amount',
+    sumTooLarge: 'The items add up to more than {{max}}.',
+    payer: 'Paid by',
+    joint: 'Joint',
+    payerHint: 'What one of you has already paid comes off what they still owe.',
+    paidBy: {
+      joint: 'From the joint budget',
+      self: 'You already paid',
+      partner: '{{name}} already paid',
+    },
+    remove: 'Remove',
+  },
+  share: {
+    self: {
+      pays: 'You pay',
+      receives: 'You receive',
+      negative: 'Your share is below zero, so the household budget pays you {{amount}}.',
+    },
+    partner: {
+      pays: '{{name}} pays',
+      receives: '{{name}} receives',
+      negative: "{{name}}'s share is below zero, so the household budget pays {{name}} {{amount}}.",
+    },
+  },
+  breakdown: {
+    income: 'By income',
+    incomeMissing: 'Waiting for your figures',
+    costs: 'Essential costs',
+    editCosts: 'Edit essential costs',
+    chores: 'Chores',
+    rounding: 'Rounding',
+    pair: '{{first}} and {{second}}',
+  },
+  unagreed: {
+    message: 'Not agreed yet: {{subjects}}. You can still settle.',
+    messageWithOthers:
+      'Not agreed yet: {{subjects}} and {{otherCount}} more. You can still settle.',
+    separator: ', ',
+    costs: { self: 'your essential costs', partner: "{{name}}'s essential costs" },
+    review: 'Take a look',
+  },
+  correction: "You're correcting this settlement. The earlier result stays in History.",
+  confirm: 'Confirm',
+  blocked: {
+    invalid: 'Check the figures above.',
+    total: 'Enter the household budget.',
+    offline: 'Settling needs a connection. Your figures will be here.',
+    notStarted: 'You settled early, so this period can be settled from {{date}}.',
+  },
+  early: {
+    title: 'Settle <accent>early</accent>?',
+    message_one:
+      'This period still has 1 day to go. Chores you log from now on will count toward the next one.',
+    message_other:
+      'This period still has {{count}} days to go. Chores you log from now on will count toward the next one.',
+    lastDay: 'This period ends tonight. Chores you log from now on will count toward the next one.',
+    confirm: 'Settle now',
+    cancel: 'Not yet',
+  },
+  skip: {
+    action: 'Skip this period',
+    done: 'Skipped {{period}}.',
+    message: 'This period was skipped.',
+    description: 'Its chores are still in your graphs, and nobody owes anything for it.',
+    undo: 'Settle it after all',
+  },
+  settled: {
+    message: 'This period is settled.',
+    action: 'See the result',
+  },
+  explanation: {
+    action: 'How this works',
+    title: 'Fair, in <accent>three steps</accent>.',
+    close: 'Got it',
+    income: {
+      title: 'Start from income',
+      text: 'You bring home {{ownPercentage}}% and {{name}} {{partnerPercentage}}%, so the {{total}} budget starts as {{own}} for you and {{partners}} for {{name}}.',
+      missing:
+        'The budget is first split the way your incomes are: bring home 60%, and you start with 60% of it.',
+    },
+    costs: {
+      title: 'Share essential costs',
+      self: "Yours are {{own}} and {{name}}'s are {{partners}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from your share to {{name}}'s.",
+      partner:
+        "Yours are {{own}} and {{name}}'s are {{partners}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from {{name}}'s share to yours.",
+      equal:
+        'These are personal costs you both agree are needed. Yours are the same, {{own}} each, so nothing moves.',
+    },
+    chores: {
+      title: 'Count the chores',
+      self: "You earned {{own}} and {{name}} {{partners}}. Half of the {{difference}} gap, {{adjustment}}, moves from your share to {{name}}'s.",
+      partner:
+        "You earned {{own}} and {{name}} {{partners}}. Half of the {{difference}} gap, {{adjustment}}, moves from {{name}}'s share to yours.",
+      equal: 'You each earned {{own}}, so nothing moves.',
+    },
+    half: {
+      title: 'Why only half?',
+      text: 'A chore is done for both of you, so you each cover half. Do a {{value}} chore and you pay {{half}} less while {{name}} pays {{half}} more: {{value}} between you.',
+    },
+  },
+};

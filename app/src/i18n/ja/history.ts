@@ -1,3 +1,96 @@
 import type { history as english } from '../en/history';
 
-export const history: typeof english = {};
+export const history: typeof english = {
+  label: '履歴',
+  title: 'これまでの<accent>精算</accent>',
+  empty: {
+    message: '精算はまだありません',
+    description: '確定した精算は、内訳と一緒にここに残ります。',
+    action: '精算へ進む',
+  },
+  row: {
+    self: { pays: 'あなた {{amount}}', receives: 'あなた {{amount}} 受け取り' },
+    partner: { pays: '{{name}} {{amount}}', receives: '{{name}} {{amount}} 受け取り' },
+  },
+  status: {
+    paid: '支払い済み',
+    selfPaid: 'あなたは済み',
+    partnerPaid: '相手は済み',
+    replaced: '修正前',
+    reopened: '修正中',
+    reopenRequested: '修正の依頼',
+  },
+  header: {
+    label: '精算済み · {{period}}',
+    month: '{{month}}の精算が<accent>完了</accent>',
+    period: '精算が<accent>完了</accent>しました',
+    reopened: '<accent>修正中</accent>の精算',
+    replaced: '<accent>修正前</accent>の結果',
+  },
+  confirmedFirst: '{{name}}が先に確定したため、その金額で精算されました。',
+  confirmedBy: {
+    self: '{{date}}にあなたが確定しました。',
+    partner: '{{date}}に{{name}}が確定しました。',
+  },
+  total: '合計',
+  notice: {
+    reopened: 'ふたりの合意で、この精算を修正しています。',
+    continueCorrection: '修正を続ける',
+    replaced: 'この結果は、修正後の精算に置き換えられました。',
+    correction: '以前の結果を修正した精算です。',
+    openReplaced: '修正前の結果を見る',
+  },
+  missing: {
+    message: 'この精算は見つかりません',
+    action: '履歴を見る',
+  },
+  payment: {
+    title: 'お金のやりとり',
+    self: {
+      paysIn: 'あなたが家計に入れる',
+      getsBack: 'あなたが受け取る',
+      sends: 'あなたから{{name}}へ',
+      nothing: 'あなたの支払いはなし',
+    },
+    partner: {
+      paysIn: '{{name}}が家計に入れる',
+      getsBack: '{{name}}が受け取る',
+      sends: '{{name}}からあなたへ',
+      nothing: '{{name}}の支払いはなし',
+    },
+    itemsPaid: '立て替えた{{amount}}を反映',
+    previouslyPaid: '修正前に支払った{{amount}}を反映',
+    previouslyReceived: '修正前に受け取った{{amount}}を反映',
+    markPaid: '支払い済みにする',
+    markReceived: '受け取り済みにする',
+  },
+  reopen: {
+    ask: '修正を依頼する',
+    askTitle: '精算を<accent>修正</accent>しますか？',
+    askMessage:
+      '{{name}}が承認すると、金額が入力された状態でこの期間を修正できます。今の結果は履歴に残ります。',
+    askConfirm: '依頼を送る',
+    sent: '{{name}}に依頼を送りました。',
+    waitingLabel: '{{name}}の返事待ち',
+    waitingTitle: '<accent>{{period}}</accent>の修正を依頼中',
+    withdraw: '依頼を取り消す',
+    requestLabel: '{{name}}から修正の依頼',
+    requestTitle: '<accent>{{period}}</accent>を修正しますか？',
+    requestDescription: '承認すると、金額を直してもう一度確定できます。',
+    decline: '見送る',
+    approve: '承認する',
+  },
+  shareFailed: '共有できませんでした。もう一度お試しください。',
+  text: {
+    title: 'Evenkeep · {{period}}',
+    total: '生活費の合計：{{amount}}',
+    pays: '{{name}}の負担：{{amount}}',
+    receives: '{{name}}の受け取り：{{amount}}',
+    line: '・{{label}}：{{amount}}',
+    paysIn: '{{name}}が家計に{{amount}}を入れる',
+    getsBack: '{{name}}が家計から{{amount}}を受け取る',
+    sends: '{{name}}から{{recipient}}へ{{amount}}',
+    nothing: '{{name}}の支払いはなし',
+    paid: '{{text}}（済み）',
+  },
+};

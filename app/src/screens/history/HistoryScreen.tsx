@@ -1,7 +1,73 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/EmptyState';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { QueryState } from '@/components/QueryState';
+import { IncomingReopenRequest } from '@/components/ReopenRequestCard';
+import { RowGroupItem } from '@/components/RowGroupItem';
+import { Screen, screenContentStyle } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Skeleton } from '@/components/Skeleton';
+import { usePagedList } from '@/components/usePagedList';
+import { useHousehold } from '@/hooks/useAccount';
+import { useSettlementHistory } from '@/hooks/useSettlements';
+import type { RootScreenProps } from '@/navigation/types';
+import { spacing } from '@/theme';
 
-export function HistoryScreen(): ReactNode {
-  return <Screen />;
+import { SettlementRow } from './SettlementRow';
+
+/** Past settlements, last confirmed first. */
+export function HistoryScreen({ navigation }: RootScreenProps<'History'>): ReactNode {
+  const { t } = useTranslation('history');
+  const { splitEnabled } = useHousehold();
+  const query = useSettlementHistory();
+  const pagedListProps = usePagedList(query);
+  const settlements = query.data ?? [];
+
+  const settleAction = {
+    label: t('empty.action'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Settle' }),
+  };
+
+  return (
+    <Screen scrollable={false}>
+      <FlatList
+        testID="history-list"
+        data={settlements}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <RowGroupItem isFirst={index === 0} isLast={index === settlements.length - 1}>
+            <SettlementRow settlement={item} />
+          </RowGroupItem>
+        )}
+        contentContainerStyle={[screenContentStyle, styles.content]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ScreenHeader label={t('label')} title={t('title')} />
+            <OfflineBanner />
+            <IncomingReopenRequest />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryState query={query} skeleton={<Skeleton height={320} />}>
+            {() => (
+              <EmptyState
+                message={t('empty.message')}
+                description={t('empty.description')}
+                action={splitEnabled ? settleAction : undefined}
+              />
+            )}
+          </QueryState>
+        }
+        {...pagedListProps}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: 0 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+});

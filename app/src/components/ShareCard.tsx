@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAmountFormat } from '@/hooks/useAmountFormat';
+import type { Parties } from '@/hooks/useParties';
+
+import { HeroCard } from './HeroCard';
+import { MemberAmounts } from './MemberAmounts';
+import { Text } from './Text';
+
+interface ShareCardProps {
+  parties: Parties;
+  /** Shows dashes, while the incomes or the budget are missing. */
+  isIncomplete?: boolean;
+}
+
+/** What each partner pays. A negative share reads as "receives" and is explained. */
+export function ShareCard({ parties, isIncomplete = false }: ShareCardProps): ReactNode {
+  const { t } = useTranslation('settle');
+  const { format, formatAmount } = useAmountFormat();
+  const receiver = isIncomplete ? undefined : parties.find(({ breakdown }) => breakdown.share < 0);
+
+  const members = parties.map(({ memberIndex, role, name, breakdown }) => {
+    const share = isIncomplete ? 0 : breakdown.share;
+    return {
+      memberIndex,
+      label: t(`share.${role}.${share < 0 ? 'receives' : 'pays'}`, { name }),
+      formattedAmount: isIncomplete ? '–' : formatAmount(Math.abs(share)),
+      amount: share,
+    };
+  });
+
+  return (
+    <HeroCard>
+      <MemberAmounts
+        members={members}
+        fractionDigits={format.currencyDigits}
+        showSplitBar={!receiver}
+      />
+      {receiver && (
+        <Text variant="caption">
+          {t(`share.${receiver.role}.negative`, {
+            name: receiver.name,
+            amount: formatAmount(-receiver.breakdown.share),
+          })}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,124 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Scale from 'lucide-react-native/icons/scale';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { useAmountFormat } from '@/hooks/useAmountFormat';
+import type { Parties } from '@/hooks/useParties';
+import type { Amount } from '@/lib/amounts';
+import { calculateAdjustment } from '@/lib/shares';
+import { spacing } from '@/theme';
+
+interface ExplanationSheetProps {
+  visible: boolean;
+  parties: Parties;
+  isIncomplete: boolean;
+  onClose: () => void;
+}
+
+interface StepProps {
+  icon: LucideIcon;
+  title: string;
+  text: string;
+}
+
+/** The sample value of cooking. */
+const EXAMPLE_CHORE_VALUE: Amount = 300;
+
+function Step({ icon, title, text }: StepProps): ReactNode {
+  return (
+    <View style={styles.step}>
+      <IconTile tint="primaryTint">
+        <Icon icon={icon} color="primary" />
+      </IconTile>
+      <View style={styles.stepText}>
+        <Text role="heading" variant="bodyStrong">
+          {title}
+        </Text>
+        <Text color="textSecondary">{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** The share formula in everyday words, with the couple's own figures. */
+export function ExplanationSheet({
+  visible,
+  parties: [self, partner],
+  isIncomplete,
+  onClose,
+}: ExplanationSheetProps): ReactNode {
+  const { t } = useTranslation('settle');
+  const { formatShortAmount } = useAmountFormat();
+  const { name } = partner;
+
+  function describeAdjustment(step: 'costs' | 'chores', own: Amount, partners: Amount): string {
+    const values = {
+      name,
+      own: formatShortAmount(own),
+      partners: formatShortAmount(partners),
+      difference: formatShortAmount(Math.abs(own - partners)),
+      adjustment: formatShortAmount(calculateAdjustment(Math.abs(own - partners))),
+    };
+    const higherRole = own > partners ? 'self' : 'partner';
+    return t(`explanation.${step}.${own === partners ? 'equal' : higherRole}`, values);
+  }
+
+  const incomeText = t('explanation.income.text', {
+    name,
+    ownPercentage: self.incomePercentage,
+    partnerPercentage: partner.incomePercentage,
+    total: formatShortAmount(self.breakdown.base + partner.breakdown.base),
+    own: formatShortAmount(self.breakdown.base),
+    partners: formatShortAmount(partner.breakdown.base),
+  });
+
+  return (
+    <Sheet
+      visible={visible}
+      label={t('explanation.action')}
+      title={t('explanation.title')}
+      onClose={onClose}
+      footer={<Button label={t('explanation.close')} onPress={onClose} />}
+    >
+      <Step
+        icon={Wallet}
+        title={t('explanation.income.title')}
+        text={isIncomplete ? t('explanation.income.missing') : incomeText}
+      />
+      <Step
+        icon={Receipt}
+        title={t('explanation.costs.title')}
+        text={describeAdjustment('costs', self.essentialCost, partner.essentialCost)}
+      />
+      <Step
+        icon={Sparkles}
+        title={t('explanation.chores.title')}
+        text={describeAdjustment('chores', self.choreEarnings, partner.choreEarnings)}
+      />
+      <Step
+        icon={Scale}
+        title={t('explanation.half.title')}
+        text={t('explanation.half.text', {
+          name,
+          value: formatShortAmount(EXAMPLE_CHORE_VALUE),
+          half: formatShortAmount(calculateAdjustment(EXAMPLE_CHORE_VALUE)),
+        })}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: 12 },
+  stepText: { flex: 1, gap: spacing.xs / 2 },
+});
