@@ -9,7 +9,7 @@ import { Text } from './Text';
 interface AvatarProps {
   name: string;
   memberIndex: number | null;
-  photo?: ImageSource;
+  photo?: ImageSource | null;
   size?: number;
 }
 

@@ -3,29 +3,38 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Makes the return key read "next" and run this, with the keyboard left open. */
+  onNext?: () => void;
 }
 
-/** A `TextField` bound to react-hook-form. The schema's messages must be translated text. */
-export function FormField<Values extends FieldValues, Output>({
+/** Returns the props that bind a text input to the form's field `name`. */
+export function useFieldProps<Values extends FieldValues, Output>({
   control,
   name,
+  onNext,
   ...props
-}: FormFieldProps<Values, Output>): ReactNode {
+}: FormFieldProps<Values, Output>): TextFieldProps & { value: string } {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={error?.message}
-      {...props}
-    />
-  );
+  return {
+    ref,
+    onChangeText: onChange,
+    onBlur,
+    error: error?.message,
+    ...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }),
+    ...props,
+    value,
+  };
+}
+
+/** A `TextField` bound to react-hook-form. The schema's messages must be translated text. */
+export function FormField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+): ReactNode {
+  return <TextField {...useFieldProps(props)} />;
 }

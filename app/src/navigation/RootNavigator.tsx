@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
+import type { Household } from '@/api/generated/api.schemas';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
@@ -12,13 +13,14 @@ import { radii, useTheme } from '@/theme';
 import { authRoutes } from './authRoutes';
 import { choreRoutes } from './choreRoutes';
 import { entryRoutes } from './entryRoutes';
-import { linking } from './linking';
-import { pairingRoutes } from './pairingRoutes';
+import { createLinking } from './linking';
+import { membershipRoutes, pairingRoute } from './pairingRoutes';
 import { settingsRoutes } from './settingsRoutes';
 import { settlementRoutes } from './settlementRoutes';
 import { navigationRef, Stack } from './stack';
 import { StackHeader } from './StackHeader';
 import { TabNavigator } from './TabNavigator';
+import { useInviteAfterCreation } from './useInviteAfterCreation';
 import { usePushNavigation } from './usePushNavigation';
 
 /** Stands in for the navigator until a signed-in user's account is known. */
@@ -42,6 +44,20 @@ function AccountLoadingScreen(): ReactNode {
   );
 }
 
+function renderHouseholdRoutes({ splitEnabled }: Household): ReactNode {
+  return (
+    <>
+      <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+        {() => <TabNavigator isSplitEnabled={splitEnabled} />}
+      </Stack.Screen>
+      {entryRoutes}
+      {choreRoutes}
+      {settlementRoutes}
+      {settingsRoutes}
+    </>
+  );
+}
+
 /** Offers only the routes that the session allows, so a change of session moves the user. */
 export function RootNavigator(): ReactNode {
   const isSignedIn = useSession().userId !== null;
@@ -49,6 +65,9 @@ export function RootNavigator(): ReactNode {
   const household = account?.household;
   const [isReady, setIsReady] = useState(false);
   usePushNavigation(isReady && !!household);
+  useInviteAfterCreation(household);
+  const firstRouteName = household ? 'Tabs' : 'Pairing';
+  const linking = useMemo(() => createLinking(firstRouteName), [firstRouteName]);
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -68,19 +87,15 @@ export function RootNavigator(): ReactNode {
       }}
     >
       <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
-        {!isSignedIn && authRoutes}
-        {isSignedIn && household && (
-          <>
-            <Stack.Screen name="Tabs" options={{ headerShown: false }}>
-              {() => <TabNavigator isSplitEnabled={household.splitEnabled} />}
-            </Stack.Screen>
-            {entryRoutes}
-            {choreRoutes}
-            {settlementRoutes}
-            {settingsRoutes}
-          </>
+        {isSignedIn ? (
+          // A change of household closes every open screen.
+          <Stack.Group navigationKey={household?.id ?? 'none'}>
+            {household ? renderHouseholdRoutes(household) : pairingRoute}
+            {membershipRoutes}
+          </Stack.Group>
+        ) : (
+          authRoutes
         )}
-        {isSignedIn && pairingRoutes}
       </Stack.Navigator>
     </NavigationContainer>
   );

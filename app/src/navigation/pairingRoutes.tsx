@@ -1,4 +1,4 @@
-import { InviteScreen } from '@/screens/pairing/InviteScreen';
+import { DeleteAccountScreen } from '@/screens/account/DeleteAccountScreen';
 import { JoinScreen } from '@/screens/pairing/JoinScreen';
 import { PairingScreen } from '@/screens/pairing/PairingScreen';
 
@@ -6,14 +6,19 @@ import { Stack } from './stack';
 
 export type PairingParamList = {
   Pairing: undefined;
-  Invite: undefined;
   Join: { inviteCode?: string } | undefined;
+  DeleteAccount: undefined;
 };
 
-export const pairingRoutes = (
+/** The first screen of a user without a household. */
+export const pairingRoute = (
+  <Stack.Screen name="Pairing" component={PairingScreen} options={{ headerShown: false }} />
+);
+
+/** The screens that a user reaches with or without a household. */
+export const membershipRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Pairing" component={PairingScreen} options={{ headerShown: false }} />
-    <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="Join" component={JoinScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );

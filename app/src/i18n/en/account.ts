@@ -25,12 +25,11 @@ export const account = {
     entriesHint: 'Who did what, when, and its value',
     settlements: 'Export settlements',
     settlementsHint: 'Incomes, costs and shares for each period',
-    failed: "The file couldn't be shared. Try again.",
   },
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'Everything stays in your account. The copy on this phone is cleared.',
+    message: 'Whatever has synced stays in your account. The copy on this phone is cleared.',
   },
   consequences: {
     pending_one: "1 change on this phone hasn't synced yet and will be lost.",

@@ -1,4 +1,6 @@
 export const settings = {
+  pairNames: '{{name}} <accent>&</accent> {{partnerName}}',
+  loneName: '{{name}}',
   since: 'Since {{month}}',
   version: 'Evenkeep {{version}}',
   sections: {
@@ -11,7 +13,7 @@ export const settings = {
   history: 'Past settlements',
   activity: 'Activity',
   inviteCode: 'Invite code',
-  inviteExpired: 'Expired',
+  inviteRenew: 'Make a new one',
   joinInstead: 'Join my partner instead',
   currency: {
     label: 'Currency',
@@ -25,7 +27,7 @@ export const settings = {
   timeZone: {
     label: 'Time zone',
     title: 'Where is <accent>home</accent>?',
-    device: "This phone's time zone",
+    device: 'This phone',
     confirmTitle: 'Use {{city}} time?',
     confirmMessage:
       'It decides when days and periods end for you both. Period dates stay the same, and no chore moves to another period.',
@@ -51,11 +53,10 @@ export const settings = {
     title: 'What you each <accent>have to</accent> pay.',
     description:
       'Personal costs that you both agree are unavoidable, such as a commute, a loan or medicine. Half the difference comes off the share of whoever pays more.',
-    perMonth: 'Per month',
+    perMonth: 'a month',
+    total: 'Total a month',
     ownCosts: 'Your costs',
     partnerCosts: "{{name}}'s costs",
-    none: 'None yet. Tap to add.',
-    noItems: 'One monthly amount',
     waiting: 'Waiting for {{name}} to agree',
     ownTitle: '<accent>Your</accent> monthly costs.',
     partnerTitle: "<accent>{{name}}'s</accent> monthly costs.",
@@ -77,7 +78,6 @@ export const settings = {
     title: 'What should we <accent>call you</accent>?',
   },
   photo: {
-    label: 'Photo',
     title: 'Your <accent>photo</accent>.',
     add: 'Add your photo',
     change: 'Change your photo',

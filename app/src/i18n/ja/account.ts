@@ -27,12 +27,11 @@ export const account: typeof english = {
     entriesHint: 'だれが、いつ、何をしたかと金額',
     settlements: '精算の履歴を書き出す',
     settlementsHint: '期間ごとの収入、必要経費、分担額',
-    failed: 'ファイルを共有できませんでした。もう一度お試しください。',
   },
   signOut: {
     label: 'ログアウト',
     title: 'ログアウトしますか？',
-    message: 'データはアカウントに残ります。この端末に保存されたデータは消去されます。',
+    message: '同期済みのデータはアカウントに残ります。この端末に保存されたデータは消去されます。',
   },
   consequences: {
     pending_one: 'この端末の未同期の変更{{count}}件は失われます。',

@@ -1,6 +1,8 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
+  pairNames: '{{name}} <accent>&</accent> {{partnerName}}',
+  loneName: '{{name}}',
   since: '{{month}}から',
   version: 'Evenkeep {{version}}',
   sections: {
@@ -13,7 +15,7 @@ export const settings: typeof english = {
   history: '精算の履歴',
   activity: 'アクティビティ',
   inviteCode: '招待コード',
-  inviteExpired: '期限切れ',
+  inviteRenew: '新しく発行',
   joinInstead: 'パートナーの世帯に参加する',
   currency: {
     label: '通貨',
@@ -27,7 +29,7 @@ export const settings: typeof english = {
   timeZone: {
     label: 'タイムゾーン',
     title: '<accent>タイムゾーン</accent>を選ぶ',
-    device: 'この端末のタイムゾーン',
+    device: 'この端末',
     confirmTitle: '{{city}}の時間にしますか？',
     confirmMessage:
       'ふたりの1日と期間の区切りに使われます。期間の日付は変わらず、記録が別の期間に移ることもありません。',
@@ -53,11 +55,10 @@ export const settings: typeof english = {
     title: 'それぞれの\n<accent>欠かせない出費</accent>',
     description:
       '通勤費、奨学金の返済、薬代など、ふたりが必要と認めた個人の出費です。差額の半分が、多く払っている人の分担額から引かれます。',
-    perMonth: '1か月あたり',
+    perMonth: '/ 月',
+    total: '1か月の合計',
     ownCosts: 'あなたの必要経費',
     partnerCosts: '{{name}}さんの必要経費',
-    none: '未設定です。タップして追加',
-    noItems: '内訳なし',
     waiting: '{{name}}さんの同意待ち',
     ownTitle: '<accent>あなた</accent>の必要経費',
     partnerTitle: '<accent>{{name}}さん</accent>の必要経費',
@@ -79,7 +80,6 @@ export const settings: typeof english = {
     title: '<accent>名前</accent>を変更',
   },
   photo: {
-    label: '写真',
     title: 'プロフィール<accent>写真</accent>',
     add: '写真を追加',
     change: '写真を変更',

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '@/components/Toast';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+
+import { useRequestForm, type RequestForm, type RequestFormOptions } from './useRequestForm';
+
+interface EditFormOptions<Values extends FieldValues, Output> extends RequestFormOptions<
+  Values,
+  Output
+> {
+  /** The toast after a save. Defaults to "Saved." */
+  successMessage?: string;
+}
+
+/**
+ * The form of a screen that edits something: a save goes back with a toast, and going back with
+ * unsaved changes asks first, through the `discardSheet` that the screen renders.
+ */
+export function useEditForm<Values extends FieldValues, Output extends FieldValues>({
+  successMessage,
+  onSubmit,
+  ...options
+}: EditFormOptions<Values, Output>): RequestForm<Values, Output> & { discardSheet: ReactNode } {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const form = useRequestForm({ ...options, onSubmit: saveAndGoBack });
+  const { discardSheet, goBackUnguarded } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function saveAndGoBack(values: Output): Promise<void> {
+    await onSubmit(values);
+    showToast({ message: successMessage ?? t('saved') });
+    goBackUnguarded();
+  }
+
+  return { ...form, discardSheet };
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { enUS } from 'date-fns/locale/en-US';
+import { ja } from 'date-fns/locale/ja';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import { useHousehold } from '@/hooks/useAccount';
+import { useActiveInvite } from '@/hooks/useActiveInvite';
+import { useAmountFormat } from '@/hooks/useAmountFormat';
+import { useEssentialCosts } from '@/hooks/useEssentialCosts';
+import { useMembers } from '@/hooks/useMembers';
+import { useLocale } from '@/i18n';
+
+import { CurrencyRow } from './CurrencyRow';
+import { SettingSwitch } from './SettingSwitch';
+import { TimeZoneRow } from './TimeZoneRow';
+
+/** For ordinals, which Hermes's `Intl` cannot form. */
+const dateLocales = { en: enUS, ja };
+
+/** The settings that both partners share. */
+export function HouseholdSection(): ReactNode {
+  const { t } = useTranslation('settings');
+  const { language } = useLocale();
+  const { navigate } = useNavigation();
+  const { formatShortAmount } = useAmountFormat();
+  const { splitEnabled, periodType, periodStartDay, periodDays } = useHousehold();
+  const { partner } = useMembers();
+  const costs = useEssentialCosts();
+  const invite = useActiveInvite();
+
+  const scheduleSummary =
+    periodType === 'monthly'
+      ? t('schedule.monthlySummary', {
+          day: dateLocales[language].localize.ordinalNumber(periodStartDay, { unit: 'date' }),
+        })
+      : t('schedule.daysSummary', { days: periodDays });
+
+  return (
+    <Section label={t('sections.household')}>
+      {!partner && (
+        <RowGroup>
+          <Row
+            label={t('inviteCode')}
+            value={invite?.code ?? t('inviteRenew')}
+            onPress={() => navigate('Invite')}
+          />
+          <Row label={t('joinInstead')} onPress={() => navigate('Join')} />
+        </RowGroup>
+      )}
+      <RowGroup>
+        <SettingSwitch
+          setting="splitEnabled"
+          savedValue={splitEnabled}
+          label={t('split')}
+          description={splitEnabled ? undefined : t('splitOff')}
+        />
+        <Row
+          label={t('schedule.label')}
+          value={scheduleSummary}
+          onPress={() => navigate('Schedule')}
+        />
+        <Row
+          label={t('costs.label')}
+          value={costs.map(({ monthlyAmount }) => formatShortAmount(monthlyAmount)).join(' · ')}
+          onPress={() => navigate('EssentialCosts')}
+        />
+        <Row label={t('history')} onPress={() => navigate('History')} />
+        <Row label={t('activity')} onPress={() => navigate('Activity')} />
+        <CurrencyRow />
+        <TimeZoneRow />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export function ScheduleScreen(): ReactNode {
-  return <Screen />;
-}
