@@ -869,7 +869,6 @@ paths:
   /events:
     get:
       operationId: streamEvents
-      x-household-optional: true
       tags: [events]
       summary: Open the WebSocket of household events
       responses:

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"evenkeep/server/dev/standin"
 	"evenkeep/server/internal/app"
 	"evenkeep/server/internal/config"
 )
@@ -64,11 +65,12 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	}
 	server.statements.Interface = server.DB.Logger
 	server.dependencies = app.Dependencies{
-		Config: serverConfig,
-		DB:     server.DB.Session(&gorm.Session{Logger: server.statements}),
-		Clock:  server.Clock,
-		Logger: slog.New(slog.NewTextHandler(server.Logs, nil)),
-		Events: server.Events,
+		Config:  serverConfig,
+		DB:      server.DB.Session(&gorm.Session{Logger: server.statements}),
+		Clock:   server.Clock,
+		Logger:  slog.New(slog.NewTextHandler(server.Logs, nil)),
+		Events:  server.Events,
+		Storage: standin.DirectoryStore{Directory: t.TempDir()},
 	}
 	return server.StartInstance(options...)
 }

@@ -15,16 +15,22 @@ import (
 	"evenkeep/server/internal/household"
 	"evenkeep/server/internal/httpapi"
 	"evenkeep/server/internal/period"
+	"evenkeep/server/internal/photo"
+	"evenkeep/server/internal/push"
 	"evenkeep/server/internal/ratelimit"
+	"evenkeep/server/internal/realtime"
+	"evenkeep/server/internal/storage"
 )
 
 // Dependencies holds what an entry point hands in.
 type Dependencies struct {
-	Config config.Config
-	DB     *gorm.DB
-	Clock  clock.Clock
-	Logger *slog.Logger
-	Events event.Sink
+	Config  config.Config
+	DB      *gorm.DB
+	Clock   clock.Clock
+	Logger  *slog.Logger
+	Events  event.Sink
+	Hub     *realtime.Hub
+	Storage storage.Store
 }
 
 // NewServices builds the services. They keep no state, so several sets may share one database.
@@ -33,8 +39,11 @@ func NewServices(d Dependencies) httpapi.Services {
 		Accounts:   account.NewService(d.DB, d.Clock, d.Events, d.Config),
 		Activity:   activity.NewService(d.DB),
 		Households: household.NewService(d.DB, d.Clock, d.Events),
+		Hub:        d.Hub,
 		Limiter:    ratelimit.NewLimiter(d.DB, d.Clock, d.Config),
 		Periods:    period.NewService(d.DB, d.Clock, d.Events),
+		Photos:     photo.NewService(d.DB, d.Storage, d.Events),
+		PushTokens: push.NewTokenService(d.DB, d.Clock),
 	}
 }
 

@@ -13,6 +13,8 @@ const minJWTSecretLength = 32
 
 // Config holds the settings that both entry points share.
 type Config struct {
+	// Host is the address to listen on; empty means every interface.
+	Host                   string `env:"LISTEN_HOST"`
 	Port                   int    `env:"PORT" envDefault:"8080"`
 	DatabaseURL            string `env:"DATABASE_URL,required,notEmpty"`
 	DatabaseMaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`

@@ -20,7 +20,10 @@ import (
 	"evenkeep/server/internal/config"
 	"evenkeep/server/internal/household"
 	"evenkeep/server/internal/period"
+	"evenkeep/server/internal/photo"
+	"evenkeep/server/internal/push"
 	"evenkeep/server/internal/ratelimit"
+	"evenkeep/server/internal/realtime"
 )
 
 // Services holds what the handlers call.
@@ -28,8 +31,11 @@ type Services struct {
 	Accounts   *account.Service
 	Activity   *activity.Service
 	Households *household.Service
+	Hub        *realtime.Hub
 	Limiter    *ratelimit.Limiter
 	Periods    *period.Service
+	Photos     *photo.Service
+	PushTokens *push.TokenService
 }
 
 // handlers implements api.StrictServerInterface, with one file for each resource.
