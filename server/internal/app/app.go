@@ -12,6 +12,7 @@ import (
 	"evenkeep/server/internal/clock"
 	"evenkeep/server/internal/config"
 	"evenkeep/server/internal/event"
+	"evenkeep/server/internal/export"
 	"evenkeep/server/internal/household"
 	"evenkeep/server/internal/httpapi"
 	"evenkeep/server/internal/period"
@@ -19,6 +20,8 @@ import (
 	"evenkeep/server/internal/push"
 	"evenkeep/server/internal/ratelimit"
 	"evenkeep/server/internal/realtime"
+	"evenkeep/server/internal/report"
+	"evenkeep/server/internal/settlement"
 	"evenkeep/server/internal/storage"
 )
 
@@ -35,15 +38,19 @@ type Dependencies struct {
 
 // NewServices builds the services. They keep no state, so several sets may share one database.
 func NewServices(d Dependencies) httpapi.Services {
+	settlements := settlement.NewService(d.DB, d.Clock, d.Events)
 	return httpapi.Services{
-		Accounts:   account.NewService(d.DB, d.Clock, d.Events, d.Config),
-		Activity:   activity.NewService(d.DB),
-		Households: household.NewService(d.DB, d.Clock, d.Events),
-		Hub:        d.Hub,
-		Limiter:    ratelimit.NewLimiter(d.DB, d.Clock, d.Config),
-		Periods:    period.NewService(d.DB, d.Clock, d.Events),
-		Photos:     photo.NewService(d.DB, d.Storage, d.Events),
-		PushTokens: push.NewTokenService(d.DB, d.Clock),
+		Accounts:    account.NewService(d.DB, d.Clock, d.Events, d.Config),
+		Activity:    activity.NewService(d.DB),
+		Exports:     export.NewService(d.DB, settlements),
+		Households:  household.NewService(d.DB, d.Clock, d.Events),
+		Hub:         d.Hub,
+		Limiter:     ratelimit.NewLimiter(d.DB, d.Clock, d.Config),
+		Periods:     period.NewService(d.DB, d.Clock, d.Events),
+		Photos:      photo.NewService(d.DB, d.Storage, d.Events),
+		PushTokens:  push.NewTokenService(d.DB, d.Clock),
+		Reports:     report.NewService(d.DB, d.Clock),
+		Settlements: settlements,
 	}
 }
 

@@ -18,24 +18,30 @@ import (
 	"evenkeep/server/internal/apperror"
 	"evenkeep/server/internal/clock"
 	"evenkeep/server/internal/config"
+	"evenkeep/server/internal/export"
 	"evenkeep/server/internal/household"
 	"evenkeep/server/internal/period"
 	"evenkeep/server/internal/photo"
 	"evenkeep/server/internal/push"
 	"evenkeep/server/internal/ratelimit"
 	"evenkeep/server/internal/realtime"
+	"evenkeep/server/internal/report"
+	"evenkeep/server/internal/settlement"
 )
 
 // Services holds what the handlers call.
 type Services struct {
-	Accounts   *account.Service
-	Activity   *activity.Service
-	Households *household.Service
-	Hub        *realtime.Hub
-	Limiter    *ratelimit.Limiter
-	Periods    *period.Service
-	Photos     *photo.Service
-	PushTokens *push.TokenService
+	Accounts    *account.Service
+	Activity    *activity.Service
+	Exports     *export.Service
+	Households  *household.Service
+	Hub         *realtime.Hub
+	Limiter     *ratelimit.Limiter
+	Periods     *period.Service
+	Photos      *photo.Service
+	PushTokens  *push.TokenService
+	Reports     *report.Service
+	Settlements *settlement.Service
 }
 
 // handlers implements api.StrictServerInterface, with one file for each resource.
