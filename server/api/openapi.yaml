@@ -498,8 +498,8 @@ paths:
       tags: [entries]
       summary: Log a chore
       description: >-
-        Idempotent on `id`. Refuses with 409 `period_closed`, or 400 `done_at_future` or
-        `done_at_too_early`.
+        Idempotent on `id`: for a stored entry it acts as `updateEntry`. Refuses with 409
+        `period_closed`, or 400 `done_at_future` or `done_at_too_early`.
       requestBody:
         required: true
         content:
@@ -576,7 +576,8 @@ paths:
       tags: [entries]
       summary: Thank the partner for an entry
       description: >-
-        Idempotent. Refuses with 403 `own_action`.
+        Idempotent. Refuses with 403 `own_action`, or 409 `partner_required` for a former
+        member's entry.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1640,7 +1641,10 @@ components:
       type: object
       properties:
         choreName: { type: string }
-        amount: { type: integer, format: int64 }
+        amount:
+          description: A chore's unit value, a monthly cost, or an entry's value times its quantity.
+          type: integer
+          format: int64
         note: { type: string }
         quantity: { type: integer }
         doneAt: { type: string, format: date-time }

@@ -8,12 +8,12 @@ CREATE TABLE agreements (
     -- The member for cost_changed, otherwise the chore type.
     subject_id uuid NOT NULL,
     proposed_by uuid NOT NULL,
-    previous_amount bigint,
+    -- The last agreed terms; zero and empty for chore_created.
+    previous_amount bigint NOT NULL,
+    previous_note text NOT NULL,
     amount bigint NOT NULL,
-    previous_note text,
-    note text,
-    created_at timestamptz NOT NULL,
-    CHECK ((kind = 'chore_created') = (previous_amount IS NULL))
+    note text NOT NULL,
+    created_at timestamptz NOT NULL
 );
 CREATE INDEX ON agreements (household_id);
 CREATE UNIQUE INDEX agreements_one_pending ON agreements (household_id, subject_id) WHERE state = 'pending';

@@ -9,8 +9,11 @@ import (
 
 	"evenkeep/server/internal/account"
 	"evenkeep/server/internal/activity"
+	"evenkeep/server/internal/agreement"
+	"evenkeep/server/internal/chore"
 	"evenkeep/server/internal/clock"
 	"evenkeep/server/internal/config"
+	"evenkeep/server/internal/entry"
 	"evenkeep/server/internal/event"
 	"evenkeep/server/internal/export"
 	"evenkeep/server/internal/household"
@@ -21,6 +24,7 @@ import (
 	"evenkeep/server/internal/ratelimit"
 	"evenkeep/server/internal/realtime"
 	"evenkeep/server/internal/report"
+	"evenkeep/server/internal/settings"
 	"evenkeep/server/internal/settlement"
 	"evenkeep/server/internal/storage"
 )
@@ -42,6 +46,9 @@ func NewServices(d Dependencies) httpapi.Services {
 	return httpapi.Services{
 		Accounts:    account.NewService(d.DB, d.Clock, d.Events, d.Config),
 		Activity:    activity.NewService(d.DB),
+		Agreements:  agreement.NewService(d.DB, d.Clock, d.Events),
+		Chores:      chore.NewService(d.DB, d.Clock, d.Events),
+		Entries:     entry.NewService(d.DB, d.Clock, d.Events),
 		Exports:     export.NewService(d.DB, settlements),
 		Households:  household.NewService(d.DB, d.Clock, d.Events),
 		Hub:         d.Hub,
@@ -50,6 +57,7 @@ func NewServices(d Dependencies) httpapi.Services {
 		Photos:      photo.NewService(d.DB, d.Storage, d.Events),
 		PushTokens:  push.NewTokenService(d.DB, d.Clock),
 		Reports:     report.NewService(d.DB, d.Clock),
+		Settings:    settings.NewService(d.DB, d.Clock, d.Events),
 		Settlements: settlements,
 	}
 }

@@ -1,4 +1,3 @@
-// Package chore manages the chore types that a household rewards.
 package chore
 
 import (

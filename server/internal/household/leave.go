@@ -15,6 +15,7 @@ import (
 	"evenkeep/server/internal/membership"
 	"evenkeep/server/internal/model"
 	"evenkeep/server/internal/period"
+	"evenkeep/server/internal/settlement"
 )
 
 // PreviewLeave reports what the user would leave behind.
@@ -73,7 +74,7 @@ func RemoveMember(tx *gorm.DB, clock clock.Clock, userID uuid.UUID) (membership.
 // dissolvePair removes scope's member and everything that only the pair could finish.
 func dissolvePair(tx *gorm.DB, scope membership.Scope, now time.Time) error {
 	householdID, userID := scope.Household.ID, scope.Self.UserID
-	if err := cancelCorrections(tx, scope, now); err != nil {
+	if err := settlement.CancelCorrections(tx, scope, now); err != nil {
 		return err
 	}
 	if err := tx.Delete(&model.Agreement{}, "household_id = ?", householdID).Error; err != nil {
@@ -86,36 +87,6 @@ func dissolvePair(tx *gorm.DB, scope membership.Scope, now time.Time) error {
 		return fmt.Errorf("end membership of user %s: %w", userID, err)
 	}
 	return activity.Record(tx, scope, now, model.Activity{Kind: api.ActivityKindMemberLeft})
-}
-
-// cancelCorrections lets each settlement that was reopened, or asked to be, stand as it was.
-func cancelCorrections(tx *gorm.DB, scope membership.Scope, now time.Time) error {
-	var cancelled []struct{ ID, PeriodID uuid.UUID }
-	err := tx.Raw(`
-		UPDATE settlements SET state = 'active', reopen_requested_by = NULL
-		WHERE household_id = ? AND (state = 'reopened' OR (state = 'active' AND reopen_requested_by IS NOT NULL))
-		RETURNING id, period_id`, scope.Household.ID).Scan(&cancelled).Error
-	if err != nil {
-		return fmt.Errorf("cancel corrections of household %s: %w", scope.Household.ID, err)
-	}
-	for _, settlement := range cancelled {
-		settled, err := period.Load(tx, scope.Household.ID, settlement.PeriodID)
-		if err != nil {
-			return err
-		}
-		if err := period.SetState(tx, settled.ID, api.PeriodStateSettled); err != nil {
-			return err
-		}
-		err = activity.Record(tx, scope, now, model.Activity{
-			Kind:         api.ActivityKindReopenCancelled,
-			SettlementID: &settlement.ID,
-			After:        api.ActivityValues{PeriodStart: &settled.DisplayStart, PeriodEnd: &settled.DisplayEnd},
-		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 func deleteHousehold(tx *gorm.DB, householdID uuid.UUID) error {

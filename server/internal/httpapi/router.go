@@ -15,9 +15,12 @@ import (
 	"evenkeep/server/api"
 	"evenkeep/server/internal/account"
 	"evenkeep/server/internal/activity"
+	"evenkeep/server/internal/agreement"
 	"evenkeep/server/internal/apperror"
+	"evenkeep/server/internal/chore"
 	"evenkeep/server/internal/clock"
 	"evenkeep/server/internal/config"
+	"evenkeep/server/internal/entry"
 	"evenkeep/server/internal/export"
 	"evenkeep/server/internal/household"
 	"evenkeep/server/internal/period"
@@ -26,6 +29,7 @@ import (
 	"evenkeep/server/internal/ratelimit"
 	"evenkeep/server/internal/realtime"
 	"evenkeep/server/internal/report"
+	"evenkeep/server/internal/settings"
 	"evenkeep/server/internal/settlement"
 )
 
@@ -33,6 +37,9 @@ import (
 type Services struct {
 	Accounts    *account.Service
 	Activity    *activity.Service
+	Agreements  *agreement.Service
+	Chores      *chore.Service
+	Entries     *entry.Service
 	Exports     *export.Service
 	Households  *household.Service
 	Hub         *realtime.Hub
@@ -41,12 +48,12 @@ type Services struct {
 	Photos      *photo.Service
 	PushTokens  *push.TokenService
 	Reports     *report.Service
+	Settings    *settings.Service
 	Settlements *settlement.Service
 }
 
 // handlers implements api.StrictServerInterface, with one file for each resource.
 type handlers struct {
-	api.StrictServerInterface
 	Services
 	db *gorm.DB
 }

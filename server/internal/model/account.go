@@ -9,11 +9,6 @@ import (
 	"evenkeep/server/api"
 )
 
-// NewID returns a UUID that sorts by creation, which orders rows that share a timestamp.
-func NewID() uuid.UUID {
-	return uuid.Must(uuid.NewV7())
-}
-
 // User is an account.
 type User struct {
 	ID           uuid.UUID

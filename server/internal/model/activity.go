@@ -28,10 +28,10 @@ type Agreement struct {
 	// SubjectID is the member for cost_changed, otherwise the chore type.
 	SubjectID      uuid.UUID
 	ProposedBy     uuid.UUID
-	PreviousAmount *int64
+	PreviousAmount int64
+	PreviousNote   string
 	Amount         int64
-	PreviousNote   *string
-	Note           *string
+	Note           string
 	CreatedAt      time.Time
 }
 

@@ -49,15 +49,18 @@ func buildCycle(household model.Household, start civil.Date, startsAt time.Time)
 	}
 }
 
-// buildRescheduled returns current with its end at the first boundary of the household's schedule
-// that is after both today and its start.
-func buildRescheduled(household model.Household, current model.Period, now time.Time) model.Period {
+// buildRescheduled returns current with its end at the first boundary of schedule that is after
+// both today and its start. The schedule that the household already has changes nothing.
+func buildRescheduled(household model.Household, schedule model.Schedule, current model.Period, now time.Time) model.Period {
+	if schedule.Equal(household.Schedule) {
+		return current
+	}
 	after := household.TimeZone.DateOf(now)
 	if current.StartDate.After(after) {
 		after = current.StartDate
 	}
-	boundary := findNextBoundary(household.Schedule, current.StartDate, after)
-	current.PeriodType = household.Schedule.PeriodType
+	boundary := findNextBoundary(schedule, current.StartDate, after)
+	current.PeriodType = schedule.PeriodType
 	if end := boundary.AddDays(-1); end != current.EndDate {
 		current.EndDate = end
 		current.DisplayEnd = end

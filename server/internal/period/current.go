@@ -72,6 +72,27 @@ func LoadLatest(db *gorm.DB, householdID uuid.UUID) (model.Period, error) {
 	return latest, apperror.WrapLookup(err, "period")
 }
 
+// LoadLatestAndDue returns the last stored period and, if the pair has one to settle, the oldest
+// period that has ended and is still open.
+func LoadLatestAndDue(db *gorm.DB, scope membership.Scope, now time.Time) (latest model.Period, due *model.Period, err error) {
+	var rows []model.Period
+	err = db.Raw(`
+		(SELECT * FROM periods WHERE household_id = ? ORDER BY starts_at DESC LIMIT 1)
+		UNION ALL
+		(SELECT * FROM periods WHERE household_id = ? AND state = 'open' AND ends_at > ? AND ends_at <= ?
+		 ORDER BY starts_at LIMIT 1)
+		ORDER BY starts_at DESC`, scope.Household.ID, scope.Household.ID, scope.PairedAt(), now).Find(&rows).Error
+	switch {
+	case err != nil:
+		return model.Period{}, nil, fmt.Errorf("load latest and due period of household %s: %w", scope.Household.ID, err)
+	case len(rows) == 0:
+		return model.Period{}, nil, apperror.NotFound("period")
+	case len(rows) == 1 || scope.Partner == nil || !scope.Household.SplitEnabled:
+		return rows[0], nil, nil
+	}
+	return rows[0], &rows[1], nil
+}
+
 // Load returns one of the household's periods, or not_found.
 func Load(db *gorm.DB, householdID, periodID uuid.UUID) (model.Period, error) {
 	var row model.Period
@@ -110,15 +131,15 @@ func EndEarly(tx *gorm.DB, household model.Household, current model.Period, now 
 	return ended, nil
 }
 
-// Reschedule moves the end of current to fit the household's new schedule. tx must hold the
-// household lock.
-func Reschedule(tx *gorm.DB, household model.Household, current model.Period, now time.Time) error {
-	return saveEnd(tx, buildRescheduled(household, current, now))
+// Reschedule moves the end of current to fit schedule. tx must hold the household lock.
+func Reschedule(tx *gorm.DB, household model.Household, schedule model.Schedule, current model.Period, now time.Time) error {
+	return saveEnd(tx, buildRescheduled(household, schedule, current, now))
 }
 
 // PreviewSchedule returns the dates that Reschedule would give current and the period after it.
-func PreviewSchedule(household model.Household, current model.Period, now time.Time) api.SchedulePreview {
-	rescheduled := buildRescheduled(household, current, now)
+func PreviewSchedule(household model.Household, schedule model.Schedule, current model.Period, now time.Time) api.SchedulePreview {
+	rescheduled := buildRescheduled(household, schedule, current, now)
+	household.Schedule = schedule
 	next := buildNext(household, rescheduled)
 	return api.SchedulePreview{
 		Current: api.DateRange{Start: rescheduled.DisplayStart, End: rescheduled.DisplayEnd},
