@@ -1,6 +1,3 @@
-import { getRandomValues } from 'expo-crypto';
-import { v4 as createUuid } from 'uuid';
-
 import type { ChoreType, Entry } from '@/api/generated/api.schemas';
 import { getServerNow } from '@/api/serverClock';
 
@@ -15,11 +12,6 @@ export type EntryChore = Pick<
 /** The fields of an entry that the user chooses, and those that follow from its time. */
 export type EntryFields = EntryChore &
   Pick<Entry, 'quantity' | 'doneAt' | 'localDate' | 'periodId'>;
-
-/** Hermes has no global `crypto`, so uuid gets its bytes from expo-crypto. */
-export function generateEntryId(): string {
-  return createUuid({ random: getRandomValues(new Uint8Array(16)) });
-}
 
 export function convertToEntryChore(choreType: ChoreType): EntryChore {
   return {

@@ -8,11 +8,15 @@ const timeErrorCodes: readonly ErrorCode[] = [
   'done_at_too_early',
 ];
 
-/** Queues `write`. A second create of the same entry, as from a double tap, changes nothing. */
+/**
+ * Queues `write` in place of its entry's notice. A second create of the same entry, as from a
+ * double tap, changes nothing.
+ */
 export function appendWrite(state: OutboxState, write: EntryWrite): OutboxState {
   const isRepeatedCreate =
     write.kind === 'create' && state.writes.some(({ entry }) => entry.id === write.entry.id);
-  return isRepeatedCreate ? state : { ...state, writes: [...state.writes, write] };
+  if (isRepeatedCreate) return state;
+  return { ...removeNotice(state, write.entry.id), writes: [...state.writes, write] };
 }
 
 export function removeWrite(state: OutboxState, write: EntryWrite): OutboxState {
@@ -31,8 +35,9 @@ export function refuseWrite(state: OutboxState, write: EntryWrite, code: ErrorCo
   const { entry } = droppedWrites.at(-1) ?? write;
   const writes = state.writes.filter((queuedWrite) => !droppedWrites.includes(queuedWrite));
   const { notices } = removeNotice(state, entryId);
-  // The user had deleted the entry that was never saved, so the outcome is the intended one.
-  if (write.kind === 'create' && entry.deleted) return { writes, notices };
+  // The user deleted an entry that the server never had, so the outcome is the intended one.
+  const isAbsent = write.kind === 'create' || code === 'not_found';
+  if (entry.deleted && isAbsent) return { writes, notices };
   return { writes, notices: [...notices, { kind: write.kind, entry, code }] };
 }
 

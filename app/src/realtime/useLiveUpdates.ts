@@ -1,5 +1,5 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Event, EventType } from '@/api/generated/api.schemas';
@@ -9,6 +9,7 @@ import { useOutbox } from '@/context/OutboxContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { subscribeToEvents } from './subscribeToEvents';
@@ -27,7 +28,7 @@ export function useLiveUpdates(): void {
   const outbox = useOutbox();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   const handleEvent = useEffectEvent(({ type, actorId, choreName }: Event) => {
     void invalidateQueriesFor(queryClient, type);

@@ -1,17 +1,16 @@
 export const sync = {
   pending: 'Pending',
-  offline: "Offline. You're seeing what was last saved.",
+  offline: 'Offline. Showing saved data.',
   offlinePending_one: "Offline. 1 chore will sync when you're back.",
   offlinePending_other: "Offline. {{count}} chores will sync when you're back.",
-  unreachable: "Can't reach Evenkeep. You're seeing what was last saved.",
+  unreachable: "Can't reach Evenkeep. Showing saved data.",
   unreachablePending_one: "Can't reach Evenkeep. 1 chore will sync once it can.",
   unreachablePending_other: "Can't reach Evenkeep. {{count}} chores will sync once they can.",
   notice: {
-    create: "{{chore}} wasn't saved",
-    edit: "Your change to {{chore}} wasn't saved",
-    delete: "{{chore}} wasn't deleted",
+    create: "{{chore}} wasn't saved. {{reason}}",
+    edit: "Your change to {{chore}} wasn't saved. {{reason}}",
+    delete: "{{chore}} wasn't deleted. {{reason}}",
     logNow: 'Log it now',
-    dismiss: 'Dismiss',
   },
   live: {
     entry_created: '{{name}} logged {{chore}}.',

@@ -1,4 +1,6 @@
-export const errors = {
+import type { errors as english } from '../en/errors';
+
+export const errors: typeof english = {
   unknown: '問題が発生しました。もう一度お試しください。',
   offline: 'オフラインです。接続してからもう一度お試しください。',
   network: 'サーバーに接続できません。通信環境を確認して、もう一度お試しください。',

@@ -1,3 +1,29 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  daysLeft_one: 'あと1日',
+  daysLeft_other: 'あと{{count}}日',
+  lastDay: '最終日',
+  ended: '終了',
+  headline: {
+    paired: 'ふたりの家事、\n<accent>{{amount}}</accent>分。',
+    lone: 'ここまでの家事、\n<accent>{{amount}}</accent>分。',
+    fresh: '{{name}}さん、\n<accent>ここから</accent>です。',
+    unpaid: '{{name}}さん、\n<accent>おつかれさま</accent>。',
+  },
+  effect: {
+    self: '今のところ、あなたの負担が{{amount}}軽くなります。',
+    partner: '今のところ、{{name}}さんの負担が{{amount}}軽くなります。',
+    none: '今のところ、家事による負担の増減はありません。',
+  },
+  invite: 'パートナーを招待',
+  quickLog: '{{chore}}を記録',
+  quickLogDue: '{{chore}}を記録（そろそろ）',
+  duePeriod: {
+    title: '精算しましょう',
+    description: '{{period}}が終わりました。',
+  },
+  empty: 'まだ記録がありません。\n「家事を記録」から始めましょう。',
+  logChore: '家事を記録',
+  allEntries: 'すべての記録を見る',
+};

@@ -1,17 +1,18 @@
-export const sync = {
+import type { sync as english } from '../en/sync';
+
+export const sync: typeof english = {
   pending: '同期待ち',
-  offline: 'オフラインです。保存済みの内容を表示しています。',
+  offline: 'オフラインです。保存済みの内容です。',
   offlinePending_one: 'オフラインです。接続後に1件を同期します。',
   offlinePending_other: 'オフラインです。接続後に{{count}}件を同期します。',
   unreachable: '接続できません。保存済みの内容を表示しています。',
   unreachablePending_one: '接続できません。つながり次第、1件を同期します。',
   unreachablePending_other: '接続できません。つながり次第、{{count}}件を同期します。',
   notice: {
-    create: '「{{chore}}」を保存できませんでした',
-    edit: '「{{chore}}」の変更を保存できませんでした',
-    delete: '「{{chore}}」を削除できませんでした',
+    create: '「{{chore}}」を保存できませんでした。{{reason}}',
+    edit: '「{{chore}}」の変更を保存できませんでした。{{reason}}',
+    delete: '「{{chore}}」を削除できませんでした。{{reason}}',
     logNow: '今の日時で記録',
-    dismiss: '閉じる',
   },
   live: {
     entry_created: '{{name}}さんが「{{chore}}」を記録しました。',

@@ -1,7 +1,110 @@
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/Screen';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { QuantityField } from '@/components/entryForm/QuantityField';
+import { WhenField } from '@/components/entryForm/WhenField';
+import { QueryState } from '@/components/QueryState';
+import { RowGroup } from '@/components/RowGroup';
+import { SheetPanel } from '@/components/SheetPanel';
+import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
+import { useAmountFormat } from '@/hooks/useAmountFormat';
+import { isChoreLoggable, useChoreTypes } from '@/hooks/useChoreTypes';
+import { useEntryTime } from '@/hooks/useEntryTime';
+import { useEntryWrites } from '@/hooks/useEntryWrites';
+import { generateId } from '@/lib/ids';
+import type { RootScreenProps } from '@/navigation/types';
+import { convertToEntryChore } from '@/outbox/entryWrites';
+import { useTheme } from '@/theme';
 
-export function LogChoreScreen(): ReactNode {
-  return <Screen />;
+import { ChoreGrid } from './ChoreGrid';
+
+/** The sheet that logs a chore with a time and a quantity. */
+export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): ReactNode {
+  const { t } = useTranslation(['entries', 'errors']);
+  const { colors } = useTheme();
+  const { formatAmount } = useAmountFormat();
+  const choreTypesQuery = useChoreTypes();
+  const { logEntry } = useEntryWrites();
+  const { findTimeError } = useEntryTime();
+
+  const [id] = useState(generateId);
+  const [choreTypeId, setChoreTypeId] = useState<string>();
+  const [doneAt, setDoneAt] = useState<Date>();
+  const [quantity, setQuantity] = useState(1);
+  const isSubmitted = useRef(false);
+  const { discardSheet, goBackUnguarded } = useUnsavedChangesGuard(!!doneAt || quantity !== 1);
+
+  const choreTypes = choreTypesQuery.data?.filter(isChoreLoggable) ?? [];
+  const choreType = choreTypes.find((candidate) => candidate.id === choreTypeId);
+  const timeError = doneAt && findTimeError(doneAt);
+
+  async function submitEntry(): Promise<void> {
+    if (!choreType || isSubmitted.current) return;
+    isSubmitted.current = true;
+    const isStored = await logEntry({
+      id,
+      chore: convertToEntryChore(choreType),
+      quantity,
+      doneAt,
+    });
+    if (isStored) goBackUnguarded();
+    else isSubmitted.current = false;
+  }
+
+  const footer = choreTypes.length > 0 && (
+    <>
+      {timeError && <Banner tone="error" message={t(`errors:${timeError}`)} />}
+      <Button
+        label={
+          choreType
+            ? t('log.submit', { amount: formatAmount(choreType.unitValue * quantity) })
+            : t('log.chooseFirst')
+        }
+        disabled={!choreType || !!timeError}
+        onPress={submitEntry}
+      />
+    </>
+  );
+
+  const emptyState = (
+    <EmptyState
+      message={t('log.noChores')}
+      action={{
+        label: t('log.openChores'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Chores' }),
+      }}
+    />
+  );
+
+  const form = (
+    <>
+      <ChoreGrid choreTypes={choreTypes} selectedId={choreTypeId} onSelect={setChoreTypeId} />
+      {!!choreType?.note && <Text variant="caption">{choreType.note}</Text>}
+      <RowGroup style={{ backgroundColor: colors.background }}>
+        <WhenField value={doneAt} onChange={setDoneAt} />
+        <QuantityField value={quantity} onChange={setQuantity} />
+      </RowGroup>
+    </>
+  );
+
+  return (
+    <>
+      <SheetPanel
+        label={t('log.label')}
+        title={t('log.title')}
+        onClose={() => navigation.goBack()}
+        footer={footer}
+      >
+        <QueryState query={choreTypesQuery} skeleton={<Skeleton height={236} />}>
+          {() => (choreTypes.length > 0 ? form : emptyState)}
+        </QueryState>
+      </SheetPanel>
+      {discardSheet}
+    </>
+  );
 }

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { AgreementCard } from '@/components/AgreementCard';
+import { ReopenRequestCard } from '@/components/ReopenRequestCard';
+import { useAgreements } from '@/hooks/useAgreements';
+import { useMembers } from '@/hooks/useMembers';
+import { useLatestSettlement } from '@/hooks/useSettlements';
+
+import { PushPrompt } from './PushPrompt';
+
+/** The most pressing question for the user. Home asks only one at a time. */
+export function HomePrompt(): ReactNode {
+  const { partner } = useMembers();
+  const { data: settlement } = useLatestSettlement();
+  const { toReview } = useAgreements();
+
+  if (partner && settlement?.reopenRequestedBy === partner.userId) {
+    return <ReopenRequestCard settlement={settlement} />;
+  }
+  return toReview.length > 0 ? <AgreementCard agreements={toReview} /> : <PushPrompt />;
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { ChoreType } from '@/api/generated/api.schemas';
+import { ChoreIcon } from '@/components/ChoreIcon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useAmountFormat } from '@/hooks/useAmountFormat';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+interface ChoreGridProps {
+  choreTypes: ChoreType[];
+  selectedId: string | undefined;
+  onSelect: (choreTypeId: string) => void;
+}
+
+const tileGap = 10;
+const minTileWidth = 100;
+
+/** The chores as a radio group of tiles: three to a line, or fewer where the text needs room. */
+export function ChoreGrid({ choreTypes, selectedId, onSelect }: ChoreGridProps): ReactNode {
+  const { t } = useTranslation('entries');
+  const styles = useStyles();
+  const { formatAmount } = useAmountFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * spacing.screen + tileGap;
+  const columnCount = Math.max(2, Math.floor(gridWidth / (minTileWidth * fontScale + tileGap)));
+
+  return (
+    <View role="radiogroup" aria-label={t('form.chore')} style={styles.grid}>
+      {choreTypes.map(({ id, name, icon, unitValue }) => {
+        const isSelected = id === selectedId;
+        return (
+          <View key={id} style={[styles.cell, { width: `${100 / columnCount - 0.01}%` }]}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={`${name}, ${formatAmount(unitValue)}`}
+              onPress={() => onSelect(id)}
+              style={[styles.tile, isSelected && styles.selectedTile]}
+            >
+              <ChoreIcon name={icon} size={26} color={isSelected ? 'primary' : 'text'} />
+              <Text variant="captionStrong" color="text" style={styles.name}>
+                {name}
+              </Text>
+              <Text variant="rowAmount" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+                {formatAmount(unitValue)}
+              </Text>
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -tileGap / 2 },
+  cell: { padding: tileGap / 2 },
+  tile: {
+    flexGrow: 1,
+    padding: 12,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  selectedTile: {
+    padding: 11,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
+  name: { flexGrow: 1, marginTop: 12, marginBottom: 2, fontSize: 14 },
+  value: { fontSize: 21 },
+}));
