@@ -2,6 +2,7 @@ import type { Routes } from '../routing';
 import { accountRoutes } from './account';
 import { agreementRoutes } from './agreements';
 import { choreTypeRoutes } from './choreTypes';
+import { correctionRoutes } from './corrections';
 import { entryRoutes } from './entries';
 import { householdRoutes } from './households';
 import { reportRoutes } from './reports';
@@ -11,6 +12,7 @@ export const routes: Routes = {
   ...accountRoutes,
   ...agreementRoutes,
   ...choreTypeRoutes,
+  ...correctionRoutes,
   ...entryRoutes,
   ...householdRoutes,
   ...reportRoutes,
