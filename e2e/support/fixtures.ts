@@ -22,7 +22,7 @@ interface Fixtures {
   /** A private copy of the demo household: in dollars for English, in yen for Japanese. */
   demoCouple: Couple;
   /** Opens the app in a phone-sized browser of its own, signed in as `user` or signed out. */
-  openApp: (user?: TestUser) => Promise<Page>;
+  openApp: (user?: TestUser, path?: string) => Promise<Page>;
   /** Saves the page's current state in every variant, and checks it with axe. */
   capture: (page: Page, name: string, options?: CaptureOptions) => Promise<void>;
   /** The app's own text in `language`, so that one spec serves both: `t('settle:confirm')`. */
@@ -51,7 +51,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await use(async (user) => {
+    await use(async (user, path = '/') => {
       const localStorage = user
         ? [{ name: SESSION_STORAGE_KEY, value: serializeSession(user) }]
         : [];
@@ -62,7 +62,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
       contexts.push(context);
       recordConsoleProblems(context, consoleProblems);
       const page = await context.newPage();
-      await page.goto('/');
+      await page.goto(path);
       return page;
     });
 

@@ -38,8 +38,10 @@ it('sends an added item with who paid it, and its amount as the total', async ()
 it('carries the items of the last settlement over', async () => {
   await renderWithCarriedItems();
 
-  expect(screen.getByRole('button', { name: /Rent.*You already paid.*¥150,000/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /Power.*From the joint budget/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Rent' })).toHaveTextContent(
+    /You already paid¥150,000/,
+  );
+  expect(screen.getByRole('button', { name: 'Power' })).toHaveTextContent(/From the joint budget/);
 });
 
 it('takes a removed item off the total', async () => {
@@ -72,7 +74,7 @@ it.each([
 
   await pressButton(app, 'Close');
 
-  expect(screen.getByRole('button', { name: new RegExp(`${message}.*¥150,000`) })).toBeVisible();
+  expect(screen.getByRole('button', { name: message })).toHaveTextContent(/¥150,000/);
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 
