@@ -21,6 +21,7 @@ import (
 	"evenkeep/server/internal/clock"
 	"evenkeep/server/internal/config"
 	"evenkeep/server/internal/database"
+	"evenkeep/server/internal/model"
 )
 
 // storageDirectory is relative to server/, where `go -C server run ./dev` runs.
@@ -30,6 +31,7 @@ var defaultEnvironment = map[string]string{
 	// The sockets of Debian and macOS come first, because they accept the OS user without a password.
 	"DATABASE_URL":           "host=/var/run/postgresql,/tmp,localhost dbname=evenkeep_dev",
 	"JWT_SECRET":             "a-public-signing-key-for-development-only",
+	"DEMO_TIME_ZONE":         "Asia/Tokyo",
 	"BCRYPT_COST":            "4",
 	"RATE_LIMIT_PER_ACCOUNT": "100000",
 	"RATE_LIMIT_PER_ADDRESS": "100000",
@@ -63,6 +65,10 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err != nil {
 		return err
 	}
+	demoTimeZone, err := model.LoadTimeZone(environment["DEMO_TIME_ZONE"])
+	if err != nil {
+		return fmt.Errorf("read DEMO_TIME_ZONE: %w", err)
+	}
 	db, err := prepareDatabase(ctx, serverConfig)
 	if err != nil {
 		return err
@@ -93,8 +99,12 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 			Logger:  logger,
 			Storage: standin.DirectoryStore{Directory: storageDirectory},
 		},
-		pushes: &standin.PushRecorder{},
-		mails:  &standin.MailRecorder{Output: os.Stdout},
+		pushes:       &standin.PushRecorder{},
+		mails:        &standin.MailRecorder{Output: os.Stdout},
+		demoTimeZone: demoTimeZone,
+	}
+	if err := routes.seedDemoHousehold(ctx); err != nil {
+		return err
 	}
 	fmt.Printf("Starting the API at http://localhost:%d\n", serverConfig.Port)
 	transports := app.Transports{Redis: redisClient, Push: routes.pushes, Mail: routes.mails}

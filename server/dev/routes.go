@@ -20,6 +20,7 @@ type devRoutes struct {
 	dependencies app.Dependencies
 	pushes       *standin.PushRecorder
 	mails        *standin.MailRecorder
+	demoTimeZone model.TimeZone
 }
 
 // mount serves /dev/ to loopback clients. Any other request goes to next.
@@ -28,6 +29,7 @@ func (r *devRoutes) mount(next http.Handler) http.Handler {
 	engine.GET("/dev/pushes", r.listPushes)
 	engine.GET("/dev/mails", r.listMails)
 	engine.POST("/dev/invites/:code/expire", r.expireInvite)
+	engine.POST("/dev/demo-households", r.copyDemoHousehold)
 
 	return http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if strings.HasPrefix(request.URL.Path, "/dev/") && isLoopbackClient(request) {
