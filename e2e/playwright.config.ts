@@ -79,7 +79,7 @@ export default defineConfig<TestOptions>({
     },
     {
       name: 'web',
-      command: `npx expo export --platform web --no-minify && npx expo serve --port ${webPort}`,
+      command: `npx expo export --platform web --no-minify && npx sirv dist --single --dev --quiet --port ${webPort}`,
       cwd: path.join(repositoryDirectory, 'app/dev'),
       env: { EXPO_OFFLINE: '1', EXPO_NO_DOTENV: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       url: webUrl,

@@ -3,7 +3,17 @@ import concurrently from 'concurrently';
 
 const { result } = concurrently(
   [
-    { name: 'server', command: 'go run ./dev', cwd: 'server', prefixColor: 'magenta' },
+    {
+      name: 'server',
+      command: 'go run ./dev',
+      cwd: 'server',
+      prefixColor: 'magenta',
+      // Puts the demo household's chores at plausible hours for this machine.
+      env: {
+        DEMO_TIME_ZONE:
+          process.env.DEMO_TIME_ZONE ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
+      },
+    },
     {
       name: 'expo',
       command: 'npx expo start {@}',
