@@ -3,7 +3,6 @@ export const activity = {
   title: 'Every change, <accent>in the open</accent>.',
   empty: 'No changes yet.',
   emptyDescription: 'New values, edited entries and settlements will show up here.',
-  moreFailed: "Earlier changes didn't load.",
   subjects: {
     ownCosts: 'your essential costs',
     memberCosts: "{{name}}'s essential costs",

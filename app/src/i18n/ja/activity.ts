@@ -5,7 +5,6 @@ export const activity: typeof english = {
   title: '変えたことは、\n<accent>ぜんぶここに</accent>。',
   empty: 'まだ変更はありません。',
   emptyDescription: '金額の変更や記録の編集、精算がここに表示されます。',
-  moreFailed: '以前の履歴を読み込めませんでした。',
   subjects: {
     ownCosts: 'あなたの必要経費',
     memberCosts: '{{name}}の必要経費',

@@ -1,15 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  FlatList,
-  StyleSheet,
-  View,
-  type ListRenderItemInfo,
-} from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 
 import type { Activity } from '@/api/generated/api.schemas';
-import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryState } from '@/components/QueryState';
@@ -18,22 +11,21 @@ import { Screen, screenContentStyle } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { useRefreshControl } from '@/components/useRefreshControl';
+import { usePagedList } from '@/components/usePagedList';
 import { useActivity } from '@/hooks/useActivity';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useToday } from '@/hooks/useToday';
-import { spacing, useTheme } from '@/theme';
+import { spacing } from '@/theme';
 
 import { ActivityRow } from './ActivityRow';
 
 /** Who changed what and when, by day. Earlier pages load as the end comes into view. */
 export function ActivityScreen(): ReactNode {
-  const { t } = useTranslation(['activity', 'common']);
-  const { colors } = useTheme();
+  const { t } = useTranslation('activity');
   const { formatRelativeDay } = useDateFormat();
   const today = useToday();
   const query = useActivity();
-  const refreshControl = useRefreshControl(query.refetch);
+  const pagedListProps = usePagedList(query);
   const activities = query.data ?? [];
 
   function renderActivity({ item, index }: ListRenderItemInfo<Activity>): ReactElement {
@@ -53,10 +45,6 @@ export function ActivityScreen(): ReactNode {
     );
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
   const skeleton = (
     <View style={styles.skeleton}>
       <Skeleton height={150} />
@@ -71,8 +59,6 @@ export function ActivityScreen(): ReactNode {
         data={activities}
         keyExtractor={({ id }) => id}
         renderItem={renderActivity}
-        refreshControl={refreshControl}
-        onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
         contentContainerStyle={[screenContentStyle, styles.content]}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -85,18 +71,7 @@ export function ActivityScreen(): ReactNode {
             {() => <EmptyState message={t('empty')} description={t('emptyDescription')} />}
           </QueryState>
         }
-        ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          query.isFetchingNextPage ? (
-            <ActivityIndicator aria-label={t('common:loading')} color={colors.textSecondary} />
-          ) : query.isFetchNextPageError ? (
-            <Banner
-              tone="error"
-              message={t('moreFailed')}
-              action={{ label: t('common:retry'), onPress: loadNextPage }}
-            />
-          ) : null
-        }
+        {...pagedListProps}
       />
     </Screen>
   );
@@ -107,5 +82,4 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   skeleton: { gap: spacing.md, paddingTop: spacing.screen },
   day: { paddingTop: spacing.screen, paddingBottom: spacing.sm + 2 },
-  footer: { paddingTop: spacing.md },
 });

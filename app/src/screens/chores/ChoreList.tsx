@@ -44,6 +44,7 @@ export function ChoreList(props: ChoreListProps): ReactNode {
       <RowGroupItem
         isFirst={isFirst || isActive}
         isLast={isLast || isActive}
+        testID={isActive ? 'lifted-chore' : undefined}
         style={isActive && styles.lifted}
       >
         <ChoreRow
