@@ -1085,7 +1085,7 @@ components:
       type: object
       required: [token, platform]
       properties:
-        token: { type: string, minLength: 1, maxLength: 1024 }
+        token: { type: string, minLength: 1, maxLength: 1024, pattern: '^[ -~]+$' }
         platform: { $ref: '#/components/schemas/PushPlatform' }
     User:
       type: object

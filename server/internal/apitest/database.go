@@ -24,6 +24,11 @@ const (
 	maxConnectionCount = 6
 )
 
+// GetServerURL returns the connection string of a role that may create databases.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL)
+}
+
 // CreateDatabase returns the URL of a new, migrated database on the server at DATABASE_URL, or on
 // the local server. It is dropped after the test, unless the test fails.
 func CreateDatabase(t testing.TB) string {
@@ -39,7 +44,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 
 func createDatabase(t testing.TB, migrator pgtestdb.Migrator) string {
 	t.Helper()
-	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
+	server, err := pgx.ParseConfig(GetServerURL())
 	require.NoError(t, err)
 	return pgtestdb.Custom(t, pgtestdb.Config{
 		DriverName: "pgx",

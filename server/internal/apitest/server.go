@@ -16,6 +16,7 @@ import (
 	"evenkeep/server/dev/standin"
 	"evenkeep/server/internal/app"
 	"evenkeep/server/internal/config"
+	"evenkeep/server/internal/realtime"
 )
 
 // JWTSecret signs the test server's tokens.
@@ -72,6 +73,8 @@ func NewServer(t testing.TB, options ...Option) *Server {
 		Events:  server.Events,
 		Storage: standin.DirectoryStore{Directory: t.TempDir()},
 	}
+	// This hub accepts sockets but, without WithBackground, has no Redis and delivers nothing.
+	server.dependencies.Hub = realtime.NewHub(nil, nil, server.dependencies.Logger)
 	return server.StartInstance(options...)
 }
 
