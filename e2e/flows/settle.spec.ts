@@ -80,11 +80,10 @@ test('a chore that the screen missed brings the new figures for another look', a
   couple,
   openApp,
 }) => {
-  const page = await openApp(couple.mia, '/settle');
+  const page = await openApp(couple.mia);
   await blockLiveEvents(page);
-  await page.reload();
+  await page.goto('/settle');
   await fillFigures(page);
-  await page.waitForLoadState('networkidle');
   await logChore(couple.ken, 'Cooking');
 
   await confirmEarly(page);
@@ -94,11 +93,10 @@ test('a chore that the screen missed brings the new figures for another look', a
 });
 
 test("the second confirmation shows the first one's result", async ({ couple, openApp }) => {
-  const page = await openApp(couple.mia, '/settle');
+  const page = await openApp(couple.mia);
   await blockLiveEvents(page);
-  await page.reload();
+  await page.goto('/settle');
   await fillFigures(page);
-  await page.waitForLoadState('networkidle');
   await settleCurrentPeriod(couple.ken, { total: 100_000 });
 
   await confirmEarly(page);

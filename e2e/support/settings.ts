@@ -9,7 +9,15 @@ export const apiPort = env.E2E_API_PORT ?? '8090';
 export const webPort = env.E2E_WEB_PORT ?? '8091';
 export const apiUrl = `http://127.0.0.1:${apiPort}`;
 export const webUrl = `http://localhost:${webPort}`;
-export const databaseUrl = env.E2E_DATABASE_URL ?? 'postgres://localhost/evenkeep_e2e';
+
+/** The tests use the PostgreSQL server of DATABASE_URL, and never its database. */
+function createDatabaseUrl(): string {
+  const url = new URL(env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432');
+  url.pathname = '/evenkeep_e2e';
+  return url.href;
+}
+
+export const databaseUrl = env.E2E_DATABASE_URL ?? createDatabaseUrl();
 
 /** Uses whatever already listens on the two ports, such as a Metro server, for quick iteration. */
 export const reuseServers = env.E2E_REUSE_SERVERS === '1';
