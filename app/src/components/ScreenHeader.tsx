@@ -40,7 +40,7 @@ export function ScreenHeader({
         {accessory}
       </View>
       {description !== undefined && (
-        <Text color="textSecondary" align={align}>
+        <Text color="textSecondary" align={align} style={styles.description}>
           {description}
         </Text>
       )}
@@ -51,5 +51,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  description: { marginBottom: spacing.sm },
   titles: { flex: 1, gap: spacing.xs },
 });

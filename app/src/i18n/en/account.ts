@@ -24,7 +24,7 @@ export const account = {
     entries: 'Export chore entries',
     entriesHint: 'Who did what, when, and its value',
     settlements: 'Export settlements',
-    settlementsHint: 'Incomes, costs and shares for each period',
+    settlementsHint: 'Incomes, costs and shares',
   },
   signOut: {
     label: 'Sign out',

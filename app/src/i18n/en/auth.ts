@@ -23,7 +23,6 @@ export const auth = {
     tagline: 'Housework counts. Split the bills like it does.',
     submit: 'Sign in',
     forgot: 'Forgot it?',
-    forgotLabel: 'Forgot it? Reset your password',
     newHere: 'New here?',
     createAccount: 'Create an account',
     expired:

@@ -25,7 +25,6 @@ export const auth: typeof english = {
     tagline: '家事の頑張りも、\n家計の分担に。',
     submit: 'ログイン',
     forgot: 'お忘れですか？',
-    forgotLabel: 'お忘れですか？ パスワードを再設定',
     newHere: 'はじめての方は',
     createAccount: 'アカウントを作成',
     expired: 'ログインの有効期限が切れました。もう一度ログインすると、未同期の記録も送信されます。',

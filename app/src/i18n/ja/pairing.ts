@@ -28,6 +28,7 @@ export const pairing: typeof english = {
     wait: '待っている間も、家事を記録できます。',
     goHome: 'ホームへ',
     joinedLabel: '{{name}}さんが参加しました',
+    joinedHint: 'まずは家事の一覧を見て、それぞれの単価をふたりで決めましょう。',
     joinedTitle: '今日から、\n<accent>ふたり</accent>で。',
   },
   join: {

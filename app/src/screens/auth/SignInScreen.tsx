@@ -11,13 +11,13 @@ import { FormSubmit } from '@/components/FormSubmit';
 import { Mascot } from '@/components/Mascot';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { TextLink } from '@/components/TextLink';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import type { RootScreenProps } from '@/navigation/types';
-import { sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import { Wordmark } from './Wordmark';
 
@@ -50,15 +50,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
         returnKeyType="go"
         onSubmitEditing={submit}
         labelAccessory={
-          <Touchable
-            aria-label={t('signIn.forgotLabel')}
+          <TextLink
+            label={t('signIn.forgot')}
             onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
-            style={styles.forgot}
-          >
-            <Text variant="captionStrong" color="primary">
-              {t('signIn.forgot')}
-            </Text>
-          </Touchable>
+          />
         }
       />
       <FormSubmit control={control} label={t('signIn.submit')} onPress={submit} />
@@ -81,14 +76,6 @@ const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   brand: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
   tagline: { maxWidth: 240 },
-  // A full touch target that overlaps the gaps around the label's line.
-  forgot: {
-    minHeight: sizes.touchTarget,
-    marginTop: -20,
-    marginBottom: -6,
-    paddingBottom: 6,
-    justifyContent: 'flex-end',
-  },
   signUp: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,6 +24,7 @@ export function InviteScreen({ navigation }: RootScreenProps<'Invite'>): ReactNo
       <ScreenHeader
         label={partner ? t('invite.joinedLabel', { name: partner.name }) : t('invite.label')}
         title={t(partner ? 'invite.joinedTitle' : 'invite.title')}
+        description={partner ? t('invite.joinedHint') : undefined}
       />
       <View style={styles.mascot}>
         <Mascot paired={partner !== null} size={windowHeight < 700 ? 110 : 200} />
