@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Entry } from '@/api/generated/api.schemas';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
@@ -19,6 +19,10 @@ import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The width that a row needs for everything but its amount, margins included. */
+const minWidthWithoutAmount = 245;
+const amountGlyphWidth = 11;
 
 function ThanksMark({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation('entries');
@@ -46,11 +50,14 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
   const { formatTime } = useDateFormat();
   const author = useMembers().getMember(entry.userId);
   const isPending = useIsEntryPending(entry.id);
+  const { width, fontScale } = useWindowDimensions();
 
   const { choreName: chore, quantity } = entry;
   const title = quantity === 1 ? chore : t('titleWithQuantity', { chore, quantity });
   const time = formatTime(entry.doneAt);
   const amount = formatAmount(getEntryAmount(entry));
+  const isAmountInline =
+    width / fontScale >= minWidthWithoutAmount + amount.length * amountGlyphWidth;
   const openEntry = (): void => navigation.navigate('EntryDetail', { entryId: entry.id });
 
   // Buttons cannot nest, so the row's target is split around the thanks button.
@@ -67,6 +74,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
         <View style={styles.titles}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{`${author.label} · ${time}`}</Text>
+          {!isAmountInline && <Text variant="rowAmount">{amount}</Text>}
         </View>
       </Touchable>
       {isPending ? (
@@ -74,11 +82,11 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
       ) : (
         <ThanksMark entry={entry} />
       )}
-      <Touchable aria-hidden tabIndex={-1} onPress={openEntry} style={styles.amount}>
-        <Text variant="rowAmount" numberOfLines={1} adjustsFontSizeToFit>
-          {amount}
-        </Text>
-      </Touchable>
+      {isAmountInline && (
+        <Touchable aria-hidden tabIndex={-1} onPress={openEntry} style={styles.amount}>
+          <Text variant="rowAmount">{amount}</Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -90,7 +98,6 @@ const styles = StyleSheet.create({
   thanked: { width: sizes.touchTarget, alignItems: 'center' },
   amount: {
     minWidth: 54,
-    maxWidth: '40%',
     alignSelf: 'stretch',
     alignItems: 'flex-end',
     justifyContent: 'center',

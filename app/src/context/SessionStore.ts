@@ -7,7 +7,7 @@ import type { Session } from '@/api/generated/api.schemas';
 import { setApiConfig, setCredentials } from '@/api/httpClient';
 import { createQueryClient } from '@/api/queryClient';
 import { createPersistOptions } from '@/api/queryPersistence';
-import { getServerNow, loadClockOffset } from '@/api/serverClock';
+import { loadClockOffset } from '@/api/serverClock';
 import { createOutbox } from '@/outbox/entryCache';
 import type { Outbox } from '@/outbox/Outbox';
 import type { Services } from '@/services/Services';
@@ -18,6 +18,7 @@ const storedSessionSchema = z.object({
   version: z.literal(1),
   token: z.string(),
   userId: z.string(),
+  /** By the phone's clock, which may since have been set in either direction. */
   issuedAtMs: z.number(),
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;
@@ -74,8 +75,7 @@ export class SessionStore {
   }
 
   readonly startSession = async ({ token, user }: Session): Promise<void> => {
-    const issuedAtMs = getServerNow().getTime();
-    const session: StoredSession = { version: 1, token, userId: user.id, issuedAtMs };
+    const session: StoredSession = { version: 1, token, userId: user.id, issuedAtMs: Date.now() };
     await this.services.tokenStore.write(JSON.stringify(session));
     const openData = this.snapshot?.session?.userId === user.id ? this.snapshot.userData : null;
     const userData = openData ?? (await openUserData(user.id));
@@ -85,7 +85,7 @@ export class SessionStore {
   /** Replaces a token that is over a day old. After a failure the old one stays in use. */
   async renewSession(): Promise<void> {
     const session = this.snapshot?.session;
-    if (!session || getServerNow().getTime() - session.issuedAtMs < renewalIntervalMs) return;
+    if (!session || Math.abs(Date.now() - session.issuedAtMs) < renewalIntervalMs) return;
     const renewedSession = await refreshSession().catch(() => null);
     if (renewedSession && this.snapshot?.session === session) {
       await this.startSession(renewedSession);
