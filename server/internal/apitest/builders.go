@@ -178,3 +178,40 @@ func (c *Client) DeleteEntry(entryID uuid.UUID) *Response {
 	c.t.Helper()
 	return c.Delete("/entries/"+entryID.String()+"?updatedAt="+c.server.Clock.Now().Format(time.RFC3339Nano), nil)
 }
+
+// GetEntry returns an entry, deleted or not.
+func (c *Client) GetEntry(entryID uuid.UUID) api.Entry {
+	c.t.Helper()
+	return Decode[api.Entry](c.Get("/entries/"+entryID.String()), http.StatusOK)
+}
+
+// EditEntry sends entry back, stamped now, after applying edit to the request.
+func (c *Client) EditEntry(entry api.Entry, edit func(*api.EntryRequest)) *Response {
+	c.t.Helper()
+	request := api.EntryRequest{
+		ID:                entry.ID,
+		ChoreTypeID:       entry.ChoreTypeID,
+		ChoreTypeRevision: entry.ChoreTypeRevision,
+		Quantity:          entry.Quantity,
+		DoneAt:            entry.DoneAt,
+		UpdatedAt:         c.server.Clock.Now(),
+	}
+	edit(&request)
+	return c.Put("/entries/"+entry.ID.String(), request)
+}
+
+// RemoveChoreType archives or deletes a chore type.
+func (c *Client) RemoveChoreType(id uuid.UUID) {
+	c.t.Helper()
+	c.Delete("/chore-types/"+id.String(), nil).RequireStatus(http.StatusNoContent)
+}
+
+// ListActivityKinds returns the kind of each row that ListActivity returns.
+func (c *Client) ListActivityKinds() []api.ActivityKind {
+	c.t.Helper()
+	var kinds []api.ActivityKind
+	for _, row := range c.ListActivity() {
+		kinds = append(kinds, row.Kind)
+	}
+	return kinds
+}

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"os"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
@@ -81,4 +82,20 @@ func (migrator) Migrate(ctx context.Context, _ *sql.DB, config pgtestdb.Config) 
 		return err
 	}
 	return errors.Join(database.Migrate(ctx, db), database.Close(db))
+}
+
+// DumpDatabase returns every row of every table as text.
+func (s *Server) DumpDatabase() string {
+	s.t.Helper()
+	var tableNames []string
+	require.NoError(s.t, s.DB.Raw("SELECT tablename FROM pg_tables WHERE schemaname = 'public' ORDER BY 1").Scan(&tableNames).Error)
+	var dump strings.Builder
+	for _, tableName := range tableNames {
+		var rows []string
+		require.NoError(s.t, s.DB.Table(tableName+" AS dumped").Order("1").Pluck("dumped::text", &rows).Error)
+		for _, row := range rows {
+			dump.WriteString(tableName + " " + row + "\n")
+		}
+	}
+	return dump.String()
 }

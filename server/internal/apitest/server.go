@@ -130,3 +130,12 @@ func RunConcurrently(requests ...func() *Response) []*Response {
 	group.Wait()
 	return responses
 }
+
+// ListStatuses returns the status of each response.
+func ListStatuses(responses []*Response) []int {
+	statuses := make([]int, len(responses))
+	for index, response := range responses {
+		statuses[index] = response.Status
+	}
+	return statuses
+}
