@@ -13,6 +13,8 @@ import (
 	"evenkeep/server/internal/database"
 )
 
+var errUnavailable = apperror.New(api.ErrorCodeUnavailable, "the server is temporarily unavailable")
+
 // writeError is the one place where an error becomes a response. An error that is not a refusal is
 // logged and hidden from the client.
 func writeError(c *gin.Context, err error) {
@@ -43,7 +45,7 @@ func describeFailure(c *gin.Context, err error) *apperror.Error {
 	}
 	_ = c.Error(err) // For logRequest.
 	if database.IsUnavailable(err) {
-		return apperror.New(api.ErrorCodeUnavailable, "the server is temporarily unavailable")
+		return errUnavailable
 	}
 	return apperror.New(api.ErrorCodeInternal, "the server failed to handle the request")
 }

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 
 	"evenkeep/server/api"
 )
@@ -13,8 +12,10 @@ func (h *handlers) CheckLiveness(context.Context, api.CheckLivenessRequestObject
 
 // CheckReadiness depends on PostgreSQL alone, because every write works without Redis.
 func (h *handlers) CheckReadiness(c context.Context, _ api.CheckReadinessRequestObject) (api.CheckReadinessResponseObject, error) {
-	if err := h.db.WithContext(getGinContext(c).Request.Context()).Exec("SELECT 1").Error; err != nil {
-		return nil, fmt.Errorf("check database: %w", err)
+	ginContext := getGinContext(c)
+	if err := h.db.WithContext(ginContext.Request.Context()).Exec("SELECT 1").Error; err != nil {
+		_ = ginContext.Error(err) // For logRequest.
+		return nil, errUnavailable
 	}
 	return api.CheckReadiness204Response{}, nil
 }

@@ -73,10 +73,21 @@ func buildRescheduled(household model.Household, schedule model.Schedule, curren
 func buildEndedEarly(household model.Household, current model.Period, endsAt time.Time) (ended, next model.Period) {
 	ended = current
 	ended.EndsAt = endsAt
-	ended.DisplayEnd = household.TimeZone.DateOf(endsAt.Add(-time.Microsecond))
+	// After a change of time zone, today can be a day outside the period's dates.
+	ended.DisplayEnd = clampDate(household.TimeZone.DateOf(endsAt.Add(-time.Microsecond)), current.DisplayStart, current.EndDate)
 	next = buildNext(household, ended)
-	next.DisplayStart = household.TimeZone.DateOf(endsAt)
+	next.DisplayStart = clampDate(household.TimeZone.DateOf(endsAt), ended.DisplayEnd, next.StartDate)
 	return ended, next
+}
+
+func clampDate(date, earliest, latest civil.Date) civil.Date {
+	switch {
+	case date.Before(earliest):
+		return earliest
+	case date.After(latest):
+		return latest
+	}
+	return date
 }
 
 // findNextBoundary returns the first date later than after on which schedule begins a period.
