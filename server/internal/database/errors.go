@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -20,5 +21,8 @@ func IsUnavailable(err error) bool {
 	return isNetworkError ||
 		errors.Is(err, context.Canceled) ||
 		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, pgconn.ErrConnClosed) ||
+		// database/sql rolls a transaction back when its context ends.
+		errors.Is(err, sql.ErrTxDone) ||
 		errors.Is(err, io.ErrUnexpectedEOF)
 }
