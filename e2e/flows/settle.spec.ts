@@ -42,7 +42,7 @@ test('acceptance check 6: the split is previewed, confirmed and seen by both', a
   await confirmEarly(miaPage);
 
   await expect(miaPage.getByRole('heading', { name: /even\./ })).toBeVisible();
-  await kenPage.getByRole('button', { name: /You ¥82,000\s+Mia ¥118,000/ }).click();
+  await kenPage.getByRole('button', { name: 'You pay ¥82,000 Mia pays ¥118,000' }).click();
   await expect(kenPage.getByLabel('You pay ¥82,000')).toBeVisible();
 });
 
@@ -117,7 +117,7 @@ test('budget items that the partners paid end in one transfer', async ({ couple,
   await expect(miaPage.getByText('Ken sends you')).toBeVisible();
   await expect(miaPage.getByText('¥32,000')).toBeVisible();
   const kenPage = await openApp(couple.ken, '/settlements');
-  await kenPage.getByRole('button', { name: /You ¥82,000/ }).click();
+  await kenPage.getByRole('button', { name: 'You pay ¥82,000' }).click();
   await expect(kenPage.getByText('You send Mia')).toBeVisible();
   await expect(kenPage.getByText('¥32,000')).toBeVisible();
 });

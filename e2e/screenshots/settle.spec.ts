@@ -18,7 +18,7 @@ test('Settle and History of a household with a past', async ({
   const page = await openApp(demoCouple.mia, '/settle');
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   await expect(getButton(t('settle:confirm'))).toBeEnabled();
-  await capture(page, 'settle-demo', { fullHeight: true });
+  await capture(page, 'settle', { fullHeight: true });
 
   await getButton(t('settle:explanation.action')).click();
   await capture(page, 'settle-explanation');
@@ -28,6 +28,11 @@ test('Settle and History of a household with a past', async ({
   await capture(page, 'settle-periods');
   await getButton(t('close')).click();
 
+  await getButton(t('settle:confirm')).click();
+  await expect(getButton(t('done'))).toBeVisible();
+  await capture(page, 'settlement-result');
+  await getButton(t('done')).click();
+
   await getButton(t('settle:openHistory')).click();
   await expect(page.getByText(t('history:status.replaced'))).toBeVisible();
   await capture(page, 'history');
@@ -35,6 +40,17 @@ test('Settle and History of a household with a past', async ({
   await page.getByText(t('history:status.replaced')).click();
   await expect(page.getByText(t('history:notice.replaced'))).toBeVisible();
   await capture(page, 'settlement-replaced');
+});
+
+test('a skipped period', async ({ demoCouple, openApp, capture, t }) => {
+  const page = await openApp(demoCouple.mia, '/settle');
+  await page.getByRole('button', { name: t('settle:skip.action') }).click();
+  await expect(page.getByRole('button', { name: t('undo') })).toBeVisible();
+
+  await page.getByRole('button', { name: `${t('settle:label')} · ` }).click();
+  await page.getByRole('radio', { name: t('settle:switcher.skipped') }).click();
+  await expect(page.getByText(t('settle:skip.description'))).toBeVisible();
+  await capture(page, 'settle-skipped');
 });
 
 test('a first settlement', async ({ couple, openApp, capture, t }) => {
@@ -53,7 +69,7 @@ test('a first settlement', async ({ couple, openApp, capture, t }) => {
   await partnerIncome.fill('200000');
   await page.getByLabel(t('settle:fields.total')).fill('200000');
   await page.getByLabel(t('settle:fields.total')).blur();
-  await capture(page, 'settle', { fullHeight: true });
+  await capture(page, 'settle-current', { fullHeight: true });
 
   await getButton(t('settle:items.start')).click();
   await page.getByLabel(t('settle:items.name')).fill('Rent');
@@ -85,8 +101,13 @@ test('a correction', async ({ couple: { mia, ken }, openApp, capture, t }) => {
   await expect(getButton(t('history:reopen.ask'))).toBeVisible();
   await capture(page, 'settlement-detail', { fullHeight: true });
 
+  await getButton(t('history:reopen.ask')).click();
+  await capture(page, 'settlement-reopen-question');
+  await getButton(t('cancel')).click();
+
   await callApi(ken, `POST /settlements/${settlement.id}/reopen-request`);
   await expect(getButton(t('history:reopen.approve'))).toBeVisible();
+  await getButton(t('history:reopen.approve')).scrollIntoViewIfNeeded();
   await capture(page, 'settlement-reopen-request');
 
   await getButton(t('history:reopen.approve')).click();
@@ -95,7 +116,7 @@ test('a correction', async ({ couple: { mia, ken }, openApp, capture, t }) => {
 
   await getButton(t('settle:confirm')).click();
   await expect(getButton(t('done'))).toBeVisible();
-  await capture(page, 'settlement-result');
+  await capture(page, 'settlement-result-negative');
 });
 
 test('the longest names and largest amounts', async ({ language, openApp, capture, t }) => {

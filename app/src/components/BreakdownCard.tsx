@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import {
   useBreakdownLines,
@@ -12,6 +12,7 @@ import type { Parties } from '@/hooks/useParties';
 import { getMemberColorNames, sizes, spacing } from '@/theme';
 
 import { Card } from './Card';
+import { Divider } from './Divider';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,8 +26,8 @@ interface BreakdownCardProps {
 
 /** At a font scale of 1. The ledger's font is monospaced, so a column's width follows from its text. */
 const LEDGER_GLYPH_WIDTH = 8;
-const MIN_COLUMN_GLYPH_COUNT = 7;
-const MIN_LABEL_WIDTH = 112;
+const PREFERRED_COLUMN_WIDTH = 84;
+const MIN_LABEL_WIDTH = 100;
 const HORIZONTAL_INSET = 2 * (spacing.screen + spacing.card + spacing.sm);
 
 /** The ledger behind the two shares. Amounts move under their label when they don't fit beside it. */
@@ -40,9 +41,15 @@ export function BreakdownCard({
   const { width, fontScale } = useWindowDimensions();
 
   const glyphCounts = lines.flatMap(({ amounts }) => amounts.map((amount) => amount.length));
-  const columnWidth = Math.max(MIN_COLUMN_GLYPH_COUNT, ...glyphCounts) * LEDGER_GLYPH_WIDTH;
-  const isStacked = (MIN_LABEL_WIDTH + 2 * columnWidth) * fontScale > width - HORIZONTAL_INSET;
-  const columnStyle = isStacked ? styles.stackedColumn : { width: columnWidth * fontScale };
+  const textWidth = Math.max(...glyphCounts) * LEDGER_GLYPH_WIDTH * fontScale;
+  const availableWidth = (width - HORIZONTAL_INSET - MIN_LABEL_WIDTH * fontScale) / 2;
+  const isStacked = textWidth > availableWidth;
+  const columnWidth = Math.max(textWidth, Math.min(PREFERRED_COLUMN_WIDTH, availableWidth));
+
+  function getColumnStyle(columnIndex: number): TextStyle {
+    if (!isStacked) return { width: columnWidth, textAlign: 'right' };
+    return { flex: 1, textAlign: columnIndex === 0 ? 'left' : 'right' };
+  }
 
   function renderLine({ kind, label, detail, amounts }: BreakdownLine): ReactNode {
     const onPress = kind === 'costs' ? onEditCosts : undefined;
@@ -57,7 +64,7 @@ export function BreakdownCard({
       </View>
     );
     const columns = amounts.map((amount, index) => (
-      <Text key={index} variant="ledger" align="right" style={columnStyle}>
+      <Text key={index} variant="ledger" style={getColumnStyle(index)}>
         {amount}
       </Text>
     ));
@@ -74,7 +81,6 @@ export function BreakdownCard({
 
     return onPress ? (
       <Touchable
-        key={kind}
         aria-label={accessibleName}
         accessibilityHint={t('breakdown.editCosts')}
         onPress={onPress}
@@ -83,7 +89,7 @@ export function BreakdownCard({
         {content}
       </Touchable>
     ) : (
-      <View key={kind} accessible role="group" aria-label={accessibleName} style={styles.line}>
+      <View accessible role="group" aria-label={accessibleName} style={styles.line}>
         {content}
       </View>
     );
@@ -92,20 +98,24 @@ export function BreakdownCard({
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.row}>
-        {parties.map(({ memberIndex, label }) => (
+        {parties.map(({ memberIndex, label }, index) => (
           <Text
             key={memberIndex}
             variant="label"
             color={getMemberColorNames(memberIndex).color}
-            align="right"
             numberOfLines={1}
-            style={columnStyle}
+            style={getColumnStyle(index)}
           >
             {label}
           </Text>
         ))}
       </View>
-      {lines.map(renderLine)}
+      {lines.map((line) => (
+        <Fragment key={line.kind}>
+          {isStacked && <Divider />}
+          {renderLine(line)}
+        </Fragment>
+      ))}
     </Card>
   );
 }
@@ -117,5 +127,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   label: { flexShrink: 1 },
-  stackedColumn: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { useAmountFormat } from '@/hooks/useAmountFormat';
 import type { Parties } from '@/hooks/useParties';
 
 import { HeroCard } from './HeroCard';
-import { MemberAmounts } from './MemberAmounts';
+import { MemberAmounts, type MemberAmount } from './MemberAmounts';
 import { Text } from './Text';
 
 interface ShareCardProps {
@@ -14,13 +14,12 @@ interface ShareCardProps {
   isIncomplete?: boolean;
 }
 
-/** What each partner pays. A negative share reads as "receives" and is explained. */
-export function ShareCard({ parties, isIncomplete = false }: ShareCardProps): ReactNode {
+/** Labels each share as "pays" or "receives", with an amount that is never negative. */
+export function useShareColumns(parties: Parties, isIncomplete = false): MemberAmount[] {
   const { t } = useTranslation('settle');
-  const { format, formatAmount } = useAmountFormat();
-  const receiver = isIncomplete ? undefined : parties.find(({ breakdown }) => breakdown.share < 0);
+  const { formatAmount } = useAmountFormat();
 
-  const members = parties.map(({ memberIndex, role, name, breakdown }) => {
+  return parties.map(({ memberIndex, role, name, breakdown }) => {
     const share = isIncomplete ? 0 : breakdown.share;
     return {
       memberIndex,
@@ -29,6 +28,14 @@ export function ShareCard({ parties, isIncomplete = false }: ShareCardProps): Re
       amount: share,
     };
   });
+}
+
+/** What each partner pays. A negative share reads as "receives" and is explained. */
+export function ShareCard({ parties, isIncomplete = false }: ShareCardProps): ReactNode {
+  const { t } = useTranslation('settle');
+  const { format, formatAmount } = useAmountFormat();
+  const members = useShareColumns(parties, isIncomplete);
+  const receiver = isIncomplete ? undefined : parties.find(({ breakdown }) => breakdown.share < 0);
 
   return (
     <HeroCard>

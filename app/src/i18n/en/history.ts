@@ -6,17 +6,13 @@ export const history = {
     description: 'Each settlement you confirm is kept here, with its full breakdown.',
     action: 'Go to Settle',
   },
-  row: {
-    self: { pays: 'You {{amount}}', receives: 'You receive {{amount}}' },
-    partner: { pays: '{{name}} {{amount}}', receives: '{{name}} receives {{amount}}' },
-  },
   status: {
     paid: 'Paid',
     selfPaid: 'You paid',
     partnerPaid: 'They paid',
     replaced: 'Replaced',
     reopened: 'Reopened',
-    reopenRequested: 'Reopen?',
+    reopenRequested: 'Reopen asked',
   },
   header: {
     label: 'Settled · {{period}}',

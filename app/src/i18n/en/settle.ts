@@ -81,7 +81,7 @@ export const settle = {
     invalid: 'Check the figures above.',
     total: 'Enter the household budget.',
     offline: 'Settling needs a connection. Your figures will be here.',
-    notStarted: 'You settled early, so this period can be settled from {{date}}.',
+    notStarted: 'You can settle this period from {{date}}.',
   },
   early: {
     title: 'Settle <accent>early</accent>?',
@@ -130,7 +130,8 @@ export const settle = {
       equal: 'You each earned {{own}}, so nothing moves.',
     },
     half: {
-      title: 'Why only half?',
+      label: 'Good to know',
+      title: 'Why only <accent>half</accent>?',
       text: 'A chore is done for both of you, so you each cover half. Do a {{value}} chore and you pay {{half}} less while {{name}} pays {{half}} more: {{value}} between you.',
     },
   },

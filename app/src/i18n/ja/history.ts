@@ -8,10 +8,6 @@ export const history: typeof english = {
     description: '確定した精算は、内訳と一緒にここに残ります。',
     action: '精算へ進む',
   },
-  row: {
-    self: { pays: 'あなた {{amount}}', receives: 'あなた {{amount}} 受け取り' },
-    partner: { pays: '{{name}} {{amount}}', receives: '{{name}} {{amount}} 受け取り' },
-  },
   status: {
     paid: '支払い済み',
     selfPaid: 'あなたは済み',
@@ -23,7 +19,7 @@ export const history: typeof english = {
   header: {
     label: '精算済み · {{period}}',
     month: '{{month}}の精算が<accent>完了</accent>',
-    period: '精算が<accent>完了</accent>しました',
+    period: '精算が<accent>完了</accent>',
     reopened: '<accent>修正中</accent>の精算',
     replaced: '<accent>修正前</accent>の結果',
   },
@@ -66,7 +62,7 @@ export const history: typeof english = {
   },
   reopen: {
     ask: '修正を依頼する',
-    askTitle: '精算を<accent>修正</accent>しますか？',
+    askTitle: 'この精算を\n<accent>修正</accent>しますか？',
     askMessage:
       '{{name}}が承認すると、金額が入力された状態でこの期間を修正できます。今の結果は履歴に残ります。',
     askConfirm: '依頼を送る',

@@ -83,10 +83,10 @@ export const settle: typeof english = {
     invalid: '入力内容を確認してください。',
     total: '生活費の合計を入力してください。',
     offline: '精算には通信が必要です。入力した金額はそのまま残ります。',
-    notStarted: '前回早めに精算したため、この期間は{{date}}から精算できます。',
+    notStarted: 'この期間は{{date}}から精算できます。',
   },
   early: {
-    title: '<accent>早めに</accent>精算しますか？',
+    title: '<accent>早めに</accent>\n精算しますか？',
     message_one:
       'この期間はあと{{count}}日あります。これから記録する家事は、次の期間の分になります。',
     message_other:
@@ -130,7 +130,8 @@ export const settle: typeof english = {
       equal: 'どちらも{{own}}分なので、調整はありません。',
     },
     half: {
-      title: 'なぜ半分なの？',
+      label: 'よくある質問',
+      title: 'なぜ<accent>半分</accent>なの？',
       text: '家事はふたりのためのものなので、半分ずつ持ちます。{{value}}の家事をすると、あなたの負担は{{half}}減り、{{name}}の負担は{{half}}増えて、ちょうど{{value}}の差になります。',
     },
   },

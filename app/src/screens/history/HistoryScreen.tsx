@@ -6,7 +6,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryState } from '@/components/QueryState';
 import { IncomingReopenRequest } from '@/components/ReopenRequestCard';
-import { RowGroupItem } from '@/components/RowGroupItem';
 import { Screen, screenContentStyle } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
@@ -16,7 +15,7 @@ import { useSettlementHistory } from '@/hooks/useSettlements';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
 
-import { SettlementRow } from './SettlementRow';
+import { SettlementCard } from './SettlementCard';
 
 /** Past settlements, last confirmed first. */
 export function HistoryScreen({ navigation }: RootScreenProps<'History'>): ReactNode {
@@ -24,7 +23,6 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
   const { splitEnabled } = useHousehold();
   const query = useSettlementHistory();
   const pagedListProps = usePagedList(query);
-  const settlements = query.data ?? [];
 
   const settleAction = {
     label: t('empty.action'),
@@ -35,14 +33,10 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
     <Screen scrollable={false}>
       <FlatList
         testID="history-list"
-        data={settlements}
+        data={query.data}
         keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index === settlements.length - 1}>
-            <SettlementRow settlement={item} />
-          </RowGroupItem>
-        )}
-        contentContainerStyle={[screenContentStyle, styles.content]}
+        renderItem={({ item }) => <SettlementCard settlement={item} />}
+        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenHeader label={t('label')} title={t('title')} />
@@ -51,7 +45,12 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
           </View>
         }
         ListEmptyComponent={
-          <QueryState query={query} skeleton={<Skeleton height={320} />}>
+          <QueryState
+            query={query}
+            skeleton={[0, 1, 2].map((index) => (
+              <Skeleton key={index} height={132} />
+            ))}
+          >
             {() => (
               <EmptyState
                 message={t('empty.message')}
@@ -68,6 +67,5 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0 },
-  header: { gap: spacing.md, paddingBottom: spacing.md },
+  header: { gap: spacing.md },
 });

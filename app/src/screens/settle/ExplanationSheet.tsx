@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Scale from 'lucide-react-native/icons/scale';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { PromptCard } from '@/components/PromptCard';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
@@ -96,7 +96,7 @@ export function ExplanationSheet({
         text={isIncomplete ? t('explanation.income.missing') : incomeText}
       />
       <Step
-        icon={Receipt}
+        icon={ReceiptText}
         title={t('explanation.costs.title')}
         text={describeAdjustment('costs', self.essentialCost, partner.essentialCost)}
       />
@@ -105,10 +105,11 @@ export function ExplanationSheet({
         title={t('explanation.chores.title')}
         text={describeAdjustment('chores', self.choreEarnings, partner.choreEarnings)}
       />
-      <Step
-        icon={Scale}
+      <PromptCard
+        tone="neutral"
+        label={t('explanation.half.label')}
         title={t('explanation.half.title')}
-        text={t('explanation.half.text', {
+        description={t('explanation.half.text', {
           name,
           value: formatShortAmount(EXAMPLE_CHORE_VALUE),
           half: formatShortAmount(calculateAdjustment(EXAMPLE_CHORE_VALUE)),

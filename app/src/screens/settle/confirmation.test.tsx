@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPeriod, buildSettlement, KEN_ID } from '@/testing/renderApp';
+import {
+  buildPeriod,
+  buildSettlement,
+  createMemoryApi,
+  KEN_ID,
+  renderApp,
+} from '@/testing/renderApp';
 import {
   buildDecemberEntry,
   createDueApi,
@@ -89,6 +95,40 @@ it('is blocked offline, with the reason', async () => {
   expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 
+describe('with a chore still in the outbox', () => {
+  async function queueChoreAndOpenSettle() {
+    const api = createMemoryApi();
+    const restoreEntries = api.fail('POST /entries');
+    const app = await renderApp({ api });
+    await pressButton(app, 'Log Cooking');
+    await app.navigate('Settle');
+    await screen.findByRole('button', { name: 'Confirm' });
+    fillFigures();
+    return { app, restoreEntries };
+  }
+
+  it('sends the chore first, and shows the figures that include it', async () => {
+    const { app, restoreEntries } = await queueChoreAndOpenSettle();
+    await pressButton(app, 'Confirm');
+    restoreEntries();
+
+    await pressButton(app, 'Settle now');
+
+    expect(await screen.findByText(/The figures have just changed/)).toBeVisible();
+    expect(screen.getByLabelText('You pay ¥119,850')).toBeVisible();
+  });
+
+  it('does not settle while the chore cannot be sent', async () => {
+    const { app } = await queueChoreAndOpenSettle();
+    await pressButton(app, 'Confirm');
+
+    await pressButton(app, 'Settle now');
+
+    expect(await screen.findByText(/Something went wrong on our side/)).toBeVisible();
+    expect(app.api.getRequests(SETTLE_ROUTE)).toEqual([]);
+  });
+});
+
 describe('when the partner confirms first', () => {
   it('shows their settlement and says whose figures were used', async () => {
     const app = await renderFilledSettle();
@@ -142,7 +182,7 @@ describe('before the period has ended', () => {
   it('is blocked until the start date of a period that an early settlement opened', async () => {
     await renderCurrentPeriod({ start: '2026-02-01', end: '2026-02-28', daysLeft: 40 });
 
-    expect(screen.getByText(/can be settled from Feb 1/)).toBeVisible();
+    expect(screen.getByText('You can settle this period from Feb 1.')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
   });
 });

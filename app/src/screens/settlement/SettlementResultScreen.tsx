@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useGetSettlement } from '@/api/generated/api';
 import { Banner } from '@/components/Banner';
@@ -11,7 +11,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { useMembers } from '@/hooks/useMembers';
 import type { RootScreenProps } from '@/navigation/types';
-import { spacing } from '@/theme';
+import { createThemedStyles, spacing } from '@/theme';
 
 import { SettlementHeader } from './SettlementHeader';
 import { SettlementSkeleton, SettlementSummary } from './SettlementSummary';
@@ -23,6 +23,7 @@ export function SettlementResultScreen({
   route,
 }: RootScreenProps<'SettlementResult'>): ReactNode {
   const { t } = useTranslation(['history', 'common']);
+  const styles = useStyles();
   const { self, getMember } = useMembers();
   const query = useGetSettlement(route.params.settlementId);
 
@@ -56,6 +57,11 @@ export function SettlementResultScreen({
   );
 }
 
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));
