@@ -1,7 +1,10 @@
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import { createCouple, logChore, saveSettings } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { repositoryDirectory } from '../support/settings';
 
 /** Opens Settings, and returns functions that find a button by the translation key of its name. */
 async function openSettings(page: Page, t: (key: string) => string) {
@@ -24,7 +27,9 @@ test('settings and its sheets', async ({ openApp, capture, t, language }) => {
   await pressButton('common:cancel');
 
   await pressButton('settings:timeZone.label');
-  await expect(page.getByRole('radio', { name: /Tokyo/ })).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: t('settings:timeZone.cities.Tokyo') }),
+  ).toBeVisible();
   await capture(page, 'settings-time-zone');
   await pressButton('common:close');
 
@@ -102,4 +107,24 @@ test('account screens', async ({ openApp, capture, t, language }) => {
   await pressButton('account:signOut.label');
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'sign-out');
+});
+
+test('a photo, and settings without a connection', async ({ openApp, capture, t, language }) => {
+  const { mia } = await createCouple(language);
+  const page = await openApp(mia);
+  const { getButton, pressButton } = await openSettings(page, t);
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton('settings:photo.add');
+  await (await fileChooser).setFiles(path.join(repositoryDirectory, 'app/assets/icon-dark.png'));
+  await pressButton('settings:photo.change');
+  await expect(getButton('settings:photo.remove')).toBeVisible();
+  await expect(page.getByText(t('settings:photo.saved'))).toBeHidden();
+  await capture(page, 'settings-photo');
+  await pressButton('common:close');
+
+  await page.context().setOffline(true);
+  await pressButton('account:leave.label');
+  await expect(getButton('common:retry')).toBeVisible();
+  await capture(page, 'leave-household-offline');
 });

@@ -9,7 +9,7 @@ import { Text, type TextProps } from './Text';
 interface HeadlineProps extends Omit<TextProps, 'children' | 'variant'> {
   /** A translation whose accent phrase is marked as `Time to <accent>even up</accent>.` */
   children: string;
-  variant?: 'headline' | 'title';
+  variant?: 'headline' | 'sheetHeadline' | 'title';
   accentColor?: ColorName;
 }
 
@@ -22,7 +22,7 @@ export function Headline({
 }: HeadlineProps): ReactNode {
   const { colors, typography } = useTheme();
   return (
-    <Text role="heading" variant={variant} {...props}>
+    <Text role="heading" variant={variant} lineBreakStrategyIOS="push-out" {...props}>
       {splitAccentSegments(children).map(({ text, isAccent }, index) =>
         isAccent ? (
           <NativeText key={index} style={[typography.accent, { color: colors[accentColor] }]}>

@@ -15,6 +15,7 @@ interface ScreenHeaderProps {
   /** An icon button or the mascot, at the top right. */
   accessory?: ReactNode;
   align?: 'left' | 'center';
+  variant?: 'headline' | 'sheetHeadline';
 }
 
 export function ScreenHeader({
@@ -23,6 +24,7 @@ export function ScreenHeader({
   description,
   accessory,
   align = 'left',
+  variant,
 }: ScreenHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
@@ -35,7 +37,9 @@ export function ScreenHeader({
           ) : (
             label
           )}
-          <Headline align={align}>{title}</Headline>
+          <Headline variant={variant} align={align}>
+            {title}
+          </Headline>
         </View>
         {accessory}
       </View>

@@ -58,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.sheet - 3,
+    overflow: 'hidden',
   },
   selected: { backgroundColor: colors.text },
 }));

@@ -12,10 +12,11 @@ export interface SheetProps extends SheetPanelProps {
 
 /**
  * A bottom sheet over everything, modal screens and other sheets included. Close it before
- * presenting a native picker or share sheet, which iOS would put beneath it.
+ * presenting a native picker or share sheet, or a sheet with a virtualised list, all of which iOS
+ * would put beneath it.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const { visible, title, onClose } = props;
+  const { visible, title, scrollable = true, onClose } = props;
   const [isMounted, setIsMounted] = useState(visible);
   if (visible && !isMounted) setIsMounted(true);
 
@@ -29,8 +30,9 @@ export function Sheet(props: SheetProps): ReactNode {
 
   if (!isMounted) return null;
   // UIKit drops a modal that is presented while another one is presented or dismissed, so iOS
-  // gets a window overlay, which involves no view controller.
-  if (Platform.OS === 'ios') {
+  // gets a window overlay, which involves no view controller. A virtualised list still needs
+  // `Modal`, the only container that detaches it from the scroll view around the sheet.
+  if (Platform.OS === 'ios' && scrollable) {
     return (
       <FullWindowOverlay>
         <SheetPanel {...props} />

@@ -81,6 +81,7 @@ export function SheetPanel({
         >
           <View style={styles.header}>
             <ScreenHeader
+              variant="sheetHeadline"
               label={label}
               title={title}
               accessory={

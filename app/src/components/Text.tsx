@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const secondaryVariants: TextVariant[] = ['caption', 'label', 'quote'];
-const displayVariants: TextVariant[] = ['headline', 'heroAmount'];
+const displayVariants: TextVariant[] = ['headline', 'sheetHeadline', 'heroAmount'];
 
 /** All text in the app. Captions, labels and quotes default to the secondary colour. */
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {

@@ -15,8 +15,6 @@ export interface TextFieldProps extends TextInputProps {
   hideLabel?: boolean;
   /** A link at the end of the label's line. */
   labelAccessory?: ReactNode;
-  /** Fixed text before the value, such as a currency symbol. */
-  prefix?: string;
   /** Covers the value while the field lacks the focus. Swapping the value would move the caret. */
   displayValue?: string;
   hint?: string;
@@ -30,7 +28,6 @@ export function TextField({
   label,
   hideLabel = false,
   labelAccessory,
-  prefix,
   displayValue,
   hint,
   error,
@@ -57,7 +54,6 @@ export function TextField({
         </View>
       )}
       <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
-        {prefix !== undefined && <Text style={styles.prefix}>{prefix}</Text>}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -74,12 +70,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            prefix !== undefined && styles.prefixedInput,
-            props.multiline && styles.multiline,
-            style,
-          ]}
+          style={[styles.input, props.multiline && styles.multiline, style]}
           {...props}
         />
         {displayValue !== undefined && !isFocused && (
@@ -122,7 +113,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
-  prefix: { paddingLeft: spacing.md, fontSize: 16 },
   input: {
     flex: 1,
     minWidth: 0,
@@ -146,7 +136,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   coverText: { fontSize: 16 },
-  prefixedInput: { paddingLeft: 2 },
   multiline: { minHeight: 92, textAlignVertical: 'top' },
   reveal: { marginRight: spacing.xs },
 }));

@@ -72,6 +72,12 @@ describe('Sheet', () => {
     expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   });
 
+  it('puts a virtualised list in a native modal on both platforms', () => {
+    render(<Sheet visible scrollable={false} title="Title" onClose={jest.fn()} />);
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  });
+
   it("closes on the platform's back action", () => {
     const onClose = jest.fn();
     render(<Sheet visible title="Title" onClose={onClose} />);

@@ -65,7 +65,7 @@ export function RootNavigator(): ReactNode {
   const household = account?.household;
   const [isReady, setIsReady] = useState(false);
   usePushNavigation(isReady && !!household);
-  useInviteAfterCreation(household);
+  useInviteAfterCreation(isReady ? household : undefined);
   const firstRouteName = household ? 'Tabs' : 'Pairing';
   const linking = useMemo(() => createLinking(firstRouteName), [firstRouteName]);
   const { scheme, colors } = useTheme();

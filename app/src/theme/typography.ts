@@ -6,6 +6,7 @@ import { fonts } from './fonts';
 
 const english = {
   headline: { fontFamily: fonts.serif, fontSize: 36, lineHeight: 40, letterSpacing: -0.4 },
+  sheetHeadline: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 38, letterSpacing: -0.4 },
   title: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 28 },
   quote: { fontFamily: fonts.serifItalic, fontSize: 20, lineHeight: 25 },
   heroAmount: { fontFamily: fonts.serif, fontSize: 42, lineHeight: 46 },
@@ -30,7 +31,11 @@ export type TextVariant = keyof typeof english;
 /** The text variants, and the style that a headline's accent phrase adds to its colour. */
 export type Typography = Record<TextVariant | 'accent', TextStyle>;
 
-const mincho = Platform.select({ ios: 'Hiragino Mincho ProN', default: 'serif' });
+const mincho = Platform.select({
+  ios: 'Hiragino Mincho ProN',
+  android: 'serif',
+  default: '"Hiragino Mincho ProN", "Yu Mincho", "Noto Serif CJK JP", serif',
+});
 
 /**
  * The bundled fonts have no kana or kanji. Japanese uses the system's Mincho for serif text and
@@ -39,6 +44,7 @@ const mincho = Platform.select({ ios: 'Hiragino Mincho ProN', default: 'serif' }
 const japanese: Typography = {
   ...english,
   headline: { fontFamily: mincho, fontSize: 26, lineHeight: 36, fontWeight: '600' },
+  sheetHeadline: { fontFamily: mincho, fontSize: 21, lineHeight: 30, fontWeight: '600' },
   title: { fontFamily: mincho, fontSize: 19, lineHeight: 28, fontWeight: '600' },
   quote: { fontFamily: mincho, fontSize: 16, lineHeight: 26 },
   body: { ...english.body, lineHeight: 23 },

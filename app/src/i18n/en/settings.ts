@@ -27,6 +27,24 @@ export const settings = {
   timeZone: {
     label: 'Time zone',
     title: 'Where is <accent>home</accent>?',
+    // The zone table is in English. These are the cities that other languages rename.
+    cities: {
+      Tokyo: 'Tokyo',
+      Seoul: 'Seoul',
+      Shanghai: 'Shanghai',
+      Taipei: 'Taipei',
+      Singapore: 'Singapore',
+      Bangkok: 'Bangkok',
+      Sydney: 'Sydney',
+      London: 'London',
+      Paris: 'Paris',
+      Berlin: 'Berlin',
+      'New York': 'New York',
+      Chicago: 'Chicago',
+      'Los Angeles': 'Los Angeles',
+      Vancouver: 'Vancouver',
+      Honolulu: 'Honolulu',
+    },
     device: 'This phone',
     confirmTitle: 'Use {{city}} time?',
     confirmMessage:

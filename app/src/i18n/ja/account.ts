@@ -24,9 +24,9 @@ export const account: typeof english = {
       'Excel、Numbers、Googleスプレッドシートで開けるCSVファイルです。時刻は世帯のタイムゾーンで書き出されます。',
     first: '先にデータを保存する',
     entries: '家事の記録を書き出す',
-    entriesHint: 'だれが、いつ、何をしたかと金額',
+    entriesHint: '担当者・日時・金額',
     settlements: '精算の履歴を書き出す',
-    settlementsHint: '期間ごとの収入、必要経費、分担額',
+    settlementsHint: '収入・必要経費・分担額',
   },
   signOut: {
     label: 'ログアウト',
@@ -49,7 +49,7 @@ export const account: typeof english = {
   leave: {
     label: '世帯から退出',
     title: '<accent>退出</accent>する前に',
-    confirmTitle: '世帯から退出しますか？',
+    confirmTitle: '世帯を退出しますか？',
     confirmMessage: 'もう一度参加するには、{{name}}さんの新しい招待コードが必要です。',
     confirmLastMessage: '世帯とすべてのデータが削除されます。元には戻せません。',
     confirm: '退出する',
@@ -57,7 +57,7 @@ export const account: typeof english = {
   delete: {
     label: 'アカウントを削除',
     title: '<accent>削除</accent>する前に',
-    passwordHint: '本人確認のため、パスワードを入力してください。',
+    passwordHint: '本人確認のために入力してください。',
     submit: 'アカウントを削除する',
   },
 };

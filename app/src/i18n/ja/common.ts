@@ -40,7 +40,7 @@ export const common: typeof english = {
   },
   discard: {
     title: '変更を破棄しますか？',
-    message: '変更した内容はまだ保存されていません。',
+    message: '変更はまだ保存されていません。',
     confirm: '破棄する',
     cancel: '編集を続ける',
   },

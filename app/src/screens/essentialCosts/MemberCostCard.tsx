@@ -41,9 +41,12 @@ export function MemberCostCard({ cost, isWaiting, onPress }: MemberCostCardProps
             <Text variant="label" color={member.color}>
               {member.isSelf ? t('costs.ownCosts') : t('costs.partnerCosts', { name: member.name })}
             </Text>
-            <Text variant="rowAmount" style={styles.amount}>
-              {formatAmount(monthlyAmount)} <Text variant="caption">{t('costs.perMonth')}</Text>
-            </Text>
+            <View style={styles.total}>
+              <Text variant="rowAmount" style={styles.amount}>
+                {formatAmount(monthlyAmount)}
+              </Text>
+              <Text variant="caption">{t('costs.perMonth')}</Text>
+            </View>
           </View>
           <Icon icon={ChevronRight} color="textSecondary" size={16} />
         </View>
@@ -69,5 +72,6 @@ export function MemberCostCard({ cost, isWaiting, onPress }: MemberCostCardProps
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
+  total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   amount: { fontSize: 30, lineHeight: 34 },
 });

@@ -66,6 +66,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    overflow: 'hidden',
   },
   selected: { backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import { useCalendars } from 'expo-localization';
+import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +9,11 @@ import { useHousehold } from '@/hooks/useAccount';
 import { getTimeZoneCity, listTimeZones } from '@/lib/timeZones';
 
 import { ConfirmSettingSheet } from './ConfirmSettingSheet';
+
+function translateCity(timeZone: string, t: TFunction<'settings'>): string {
+  const city = getTimeZoneCity(timeZone);
+  return t(`timeZone.cities.${city}`, { defaultValue: city });
+}
 
 /** Changes the zone in which the household's days and periods end. */
 export function TimeZoneRow(): ReactNode {
@@ -19,9 +25,9 @@ export function TimeZoneRow(): ReactNode {
 
   const options = useMemo(
     () =>
-      listTimeZones([timeZone, deviceTimeZone]).map(({ name, city, description, keywords }) => ({
+      listTimeZones([timeZone, deviceTimeZone]).map(({ name, description, keywords }) => ({
         value: name,
-        label: city,
+        label: translateCity(name, t),
         description:
           name === deviceTimeZone ? `${description} · ${t('timeZone.device')}` : description,
         keywords,
@@ -33,7 +39,7 @@ export function TimeZoneRow(): ReactNode {
     <>
       <Row
         label={t('timeZone.label')}
-        value={getTimeZoneCity(timeZone)}
+        value={translateCity(timeZone, t)}
         onPress={() => setOpenSheet('picker')}
       />
       <OptionSheet
@@ -51,7 +57,7 @@ export function TimeZoneRow(): ReactNode {
       <ConfirmSettingSheet
         visible={openSheet === 'confirmation'}
         settings={{ timeZone: pickedTimeZone }}
-        title={t('timeZone.confirmTitle', { city: getTimeZoneCity(pickedTimeZone) })}
+        title={t('timeZone.confirmTitle', { city: translateCity(pickedTimeZone, t) })}
         message={t('timeZone.confirmMessage')}
         confirmLabel={t('timeZone.confirm')}
         onClose={() => setOpenSheet(undefined)}

@@ -150,6 +150,14 @@ it('saves a time zone that was found by one of its cities', async () => {
   expect(getSavedSettings(api)).toEqual([{ timeZone: 'Asia/Tokyo' }]);
 });
 
+it('names a city that the catalogue lacks as the zone table does', async () => {
+  const household = buildHousehold({ timeZone: 'America/Sao_Paulo' });
+
+  await openSettings({ api: createMemoryApi({ household }) });
+
+  expect(screen.getByText('Sao Paulo')).toBeOnTheScreen();
+});
+
 describe('the schedule', () => {
   const previewRoute = 'GET /settings/schedule-preview';
 
