@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Entry } from '@/api/generated/api.schemas';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useIsEntryPending } from '@/hooks/useEntries';
 import { useMembers } from '@/hooks/useMembers';
+import { useIsEntryPending } from '@/hooks/useOutbox';
 import { useThanks } from '@/hooks/useThanks';
 import { getEntryAmount } from '@/outbox/pendingEntries';
 import { sizes, spacing, useTheme } from '@/theme';
@@ -43,7 +43,7 @@ function ThanksMark({ entry }: { entry: Entry }): ReactNode {
 }
 
 /** An entry in a list. It opens the entry, and takes one-tap thanks for the partner's. */
-export function EntryRow({ entry }: { entry: Entry }): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation(['entries', 'sync']);
   const navigation = useNavigation();
   const { formatAmount } = useAmountFormat();
@@ -89,7 +89,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -16,22 +16,13 @@ import {
 } from '@/api/generated/api';
 import type { Entry, EntryList, Home, ListEntriesParams } from '@/api/generated/api.schemas';
 import type { RequestError } from '@/api/RequestError';
-import { findHomeEntry, mergeEntries, type PendingChange } from '@/outbox/pendingEntries';
+import { findHomeEntry, mergeEntries } from '@/outbox/pendingEntries';
 
 import { usePendingChanges } from './useOutbox';
 
 const filterNames = ['periodId', 'userId', 'choreTypeId'] as const;
 
 export type EntryFilters = Pick<ListEntriesParams, (typeof filterNames)[number]>;
-
-function usePendingChange(entryId: string): PendingChange | undefined {
-  return usePendingChanges().find(({ pending }) => pending.id === entryId);
-}
-
-/** Whether the entry has writes that have not synced. */
-export function useIsEntryPending(entryId: string): boolean {
-  return usePendingChange(entryId) !== undefined;
-}
 
 function findCachedEntry(queryClient: QueryClient, entryId: string): Entry | undefined {
   const home = queryClient.getQueryData<Home>(getGetHomeQueryKey());
@@ -52,7 +43,7 @@ export type EntryQuery = Pick<
 /** One entry, deleted or not, with its pending writes. A listed entry opens offline too. */
 export function useEntry(entryId: string): EntryQuery {
   const queryClient = useQueryClient();
-  const change = usePendingChange(entryId);
+  const change = usePendingChanges().find(({ pending }) => pending.id === entryId);
   const { data, error, isFetching, refetch } = useGetEntry<Entry, RequestError>(entryId, {
     query: {
       enabled: !change,

@@ -28,6 +28,8 @@ export function useHome(): UseQueryResult<Home, RequestError> {
   return useQuery<Home, RequestError>({
     queryKey: getGetHomeQueryKey(),
     queryFn: ({ signal }) => fetchHome(outbox, signal),
+    // Sharing goes by array index, so a new entry would give every row below it a new identity.
+    structuralSharing: false,
     select: useCallback(
       (home: Home) => pendingChanges.reduce(applyChangeToHome, advanceToToday(home)),
       [pendingChanges],

@@ -16,6 +16,14 @@ export function usePendingChanges(): PendingChange[] {
   return useMemo(() => getPendingChanges(writes), [writes]);
 }
 
+/** Whether the entry has writes that have not synced. Other entries' writes cause no render. */
+export function useIsEntryPending(entryId: string): boolean {
+  const outbox = useOutbox();
+  return useSyncExternalStore(outbox.subscribe, () =>
+    outbox.getState().writes.some(({ entry }) => entry.id === entryId),
+  );
+}
+
 /** Returns the number of entries that have not synced. */
 export function usePendingCount(): number {
   return usePendingChanges().length;

@@ -82,7 +82,10 @@ export class Outbox {
   /** Stops sending and deletes everything stored. */
   clear(): Promise<void> {
     this.stop();
-    return this.runStorageTask(() => removeOutboxState(this.userId));
+    return this.runStorageTask(() => {
+      this.state = emptyOutboxState;
+      return removeOutboxState(this.userId);
+    });
   }
 
   /** Resolves once `write` is stored; it is sent in the background. */

@@ -9,7 +9,7 @@ export const entries: typeof english = {
     button: '{{name}}さんにありがとう',
     rowButton: '{{name}}さんの「{{chore}}」にありがとうを送る',
     given: 'ありがとうを送りました',
-    received: '{{name}}さんからありがとうが届いています',
+    received: '{{name}}さんから「ありがとう」',
     sent: '{{name}}さんにありがとうを送りました。',
   },
   form: {

@@ -26,7 +26,7 @@ export const errors: typeof english = {
   currency_locked: '最初の精算のあとは通貨を変更できません。',
   chore_limit_reached: '登録できる家事は200件までです。先にどれかを削除してください。',
   done_at_future: '未来の日時は選べません。',
-  done_at_too_early: '最初の期間より前の日時は選べません。',
+  done_at_too_early: '最初の期間より前は選べません。',
   not_author: '変更できるのは記録した本人だけです。',
   own_action: 'この操作はパートナーだけが行えます。',
   period_closed: 'この期間は精算済みです。',

@@ -2,9 +2,9 @@ import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
   pending: '同期待ち',
-  offline: 'オフラインです。保存済みの内容です。',
-  offlinePending_one: 'オフラインです。接続後に1件を同期します。',
-  offlinePending_other: 'オフラインです。接続後に{{count}}件を同期します。',
+  offline: 'オフライン：保存済みの内容です',
+  offlinePending_one: 'オフライン：1件が同期待ちです',
+  offlinePending_other: 'オフライン：{{count}}件が同期待ちです',
   unreachable: '接続できません。保存済みの内容を表示しています。',
   unreachablePending_one: '接続できません。つながり次第、1件を同期します。',
   unreachablePending_other: '接続できません。つながり次第、{{count}}件を同期します。',

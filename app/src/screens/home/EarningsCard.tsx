@@ -14,6 +14,9 @@ import { useMembers, type MemberProfile } from '@/hooks/useMembers';
 import { calculateAdjustment } from '@/lib/shares';
 import { spacing } from '@/theme';
 
+/** Estimates an amount's width, so that the invite button wraps under a long one. */
+const heroGlyphWidth = 18;
+
 /** Both partners' earnings and their effect on the split, or a lone member's with an invite. */
 export function EarningsCard({ earnings }: Pick<Home, 'earnings'>): ReactNode {
   const { t } = useTranslation('home');
@@ -31,7 +34,7 @@ export function EarningsCard({ earnings }: Pick<Home, 'earnings'>): ReactNode {
   if (!partner) {
     return (
       <HeroCard style={styles.loneCard}>
-        <View style={styles.loneAmount}>
+        <View style={{ flexGrow: 1, flexBasis: ownColumn.formattedAmount.length * heroGlyphWidth }}>
           <MemberAmounts
             members={[ownColumn]}
             fractionDigits={format.currencyDigits}
@@ -65,5 +68,4 @@ export function EarningsCard({ earnings }: Pick<Home, 'earnings'>): ReactNode {
 
 const styles = StyleSheet.create({
   loneCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  loneAmount: { flexGrow: 1, flexBasis: 130 },
 });

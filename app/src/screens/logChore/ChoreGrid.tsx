@@ -16,7 +16,8 @@ interface ChoreGridProps {
 }
 
 const tileGap = 10;
-const minTileWidth = 100;
+const minTileWidth = 86;
+const maxFullSizeAmountLength = 6;
 
 /** The chores as a radio group of tiles: three to a line, or fewer where the text needs room. */
 export function ChoreGrid({ choreTypes, selectedId, onSelect }: ChoreGridProps): ReactNode {
@@ -31,12 +32,13 @@ export function ChoreGrid({ choreTypes, selectedId, onSelect }: ChoreGridProps):
     <View role="radiogroup" aria-label={t('form.chore')} style={styles.grid}>
       {choreTypes.map(({ id, name, icon, unitValue }) => {
         const isSelected = id === selectedId;
+        const amount = formatAmount(unitValue);
         return (
           <View key={id} style={[styles.cell, { width: `${100 / columnCount - 0.01}%` }]}>
             <Touchable
               role="radio"
               aria-checked={isSelected}
-              aria-label={`${name}, ${formatAmount(unitValue)}`}
+              aria-label={`${name}, ${amount}`}
               onPress={() => onSelect(id)}
               style={[styles.tile, isSelected && styles.selectedTile]}
             >
@@ -44,8 +46,13 @@ export function ChoreGrid({ choreTypes, selectedId, onSelect }: ChoreGridProps):
               <Text variant="captionStrong" color="text" style={styles.name}>
                 {name}
               </Text>
-              <Text variant="rowAmount" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
-                {formatAmount(unitValue)}
+              <Text
+                variant="rowAmount"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={amount.length > maxFullSizeAmountLength ? styles.longValue : styles.value}
+              >
+                {amount}
               </Text>
             </Touchable>
           </View>
@@ -60,18 +67,23 @@ const useStyles = createThemedStyles(({ colors }) => ({
   cell: { padding: tileGap / 2 },
   tile: {
     flexGrow: 1,
-    padding: 12,
+    paddingVertical: 12,
+    paddingLeft: 12,
+    paddingRight: 4,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
   selectedTile: {
-    padding: 11,
+    paddingVertical: 11,
+    paddingLeft: 11,
+    paddingRight: 3,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
   name: { flexGrow: 1, marginTop: 12, marginBottom: 2, fontSize: 14 },
   value: { fontSize: 21 },
+  longValue: { fontSize: 17 },
 }));

@@ -1,5 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -23,10 +24,14 @@ import { useTheme } from '@/theme';
 
 import { ChoreGrid } from './ChoreGrid';
 
+/** From this height, the fields and an open iOS picker fit under a scrolling grid of any length. */
+const minHeightForPinnedFields = 780;
+
 /** The sheet that logs a chore with a time and a quantity. */
 export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): ReactNode {
   const { t } = useTranslation(['entries', 'errors']);
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
   const { formatAmount } = useAmountFormat();
   const choreTypesQuery = useChoreTypes();
   const { logEntry } = useEntryWrites();
@@ -56,8 +61,17 @@ export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): Rea
     else isSubmitted.current = false;
   }
 
+  const areFieldsPinned = height / fontScale >= minHeightForPinnedFields;
+  const fields = (
+    <RowGroup style={{ backgroundColor: colors.background }}>
+      <WhenField value={doneAt} onChange={setDoneAt} />
+      <QuantityField value={quantity} onChange={setQuantity} />
+    </RowGroup>
+  );
+
   const footer = choreTypes.length > 0 && (
     <>
+      {areFieldsPinned && fields}
       {timeError && <Banner tone="error" message={t(`errors:${timeError}`)} />}
       <Button
         label={
@@ -85,10 +99,7 @@ export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): Rea
     <>
       <ChoreGrid choreTypes={choreTypes} selectedId={choreTypeId} onSelect={setChoreTypeId} />
       {!!choreType?.note && <Text variant="caption">{choreType.note}</Text>}
-      <RowGroup style={{ backgroundColor: colors.background }}>
-        <WhenField value={doneAt} onChange={setDoneAt} />
-        <QuantityField value={quantity} onChange={setQuantity} />
-      </RowGroup>
+      {!areFieldsPinned && fields}
     </>
   );
 
