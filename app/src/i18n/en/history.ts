@@ -1,6 +1,6 @@
 export const history = {
   label: 'History',
-  title: 'How you <accent>evened up</accent>.',
+  title: 'Past <accent>settlements</accent>.',
   empty: {
     message: 'Nothing settled yet.',
     description: 'Each settlement you confirm is kept here, with its full breakdown.',

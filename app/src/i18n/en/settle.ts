@@ -2,6 +2,7 @@ export const settle = {
   label: 'Settle',
   title: {
     ended: 'Time to <accent>even up</accent>.',
+    inactive: 'Keep things <accent>even</accent>.',
     current: 'The split <accent>so far</accent>.',
   },
   openHistory: 'History',

@@ -71,7 +71,7 @@ export const history: typeof english = {
     waitingTitle: '<accent>{{period}}</accent>の修正を依頼中',
     withdraw: '依頼を取り消す',
     requestLabel: '{{name}}から修正の依頼',
-    requestTitle: '<accent>{{period}}</accent>を修正しますか？',
+    requestTitle: '<accent>{{period}}</accent>を\n修正しますか？',
     requestDescription: '承認すると、金額を直してもう一度確定できます。',
     decline: '見送る',
     approve: '承認する',

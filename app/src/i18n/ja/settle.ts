@@ -4,6 +4,7 @@ export const settle: typeof english = {
   label: '精算',
   title: {
     ended: '<accent>精算</accent>しましょう',
+    inactive: 'ふたりの<accent>精算</accent>',
     current: '<accent>ここまで</accent>の分担',
   },
   openHistory: '精算の履歴',

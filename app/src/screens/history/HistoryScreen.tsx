@@ -20,7 +20,7 @@ import { SettlementCard } from './SettlementCard';
 /** Past settlements, last confirmed first. */
 export function HistoryScreen({ navigation }: RootScreenProps<'History'>): ReactNode {
   const { t } = useTranslation('history');
-  const { splitEnabled } = useHousehold();
+  const { splitEnabled, members } = useHousehold();
   const query = useSettlementHistory();
   const pagedListProps = usePagedList(query);
 
@@ -53,6 +53,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
           >
             {() => (
               <EmptyState
+                paired={members.length === 2}
                 message={t('empty.message')}
                 description={t('empty.description')}
                 action={splitEnabled ? settleAction : undefined}

@@ -2,7 +2,6 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Period } from '@/api/generated/api.schemas';
 import { AdBanner } from '@/components/AdBanner';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -32,10 +31,13 @@ export function SettleScreen({ navigation, route }: TabScreenProps<'Settle'>): R
   const refreshSettlements = useRefreshSettlements();
 
   const periods = periodsQuery.data ?? [];
-  const period: Period | undefined =
+  const period =
     periods.find(
       ({ id, endedBeforePairing }) => id === route.params?.periodId && !endedBeforePairing,
     ) ?? findDefaultPeriod(periods);
+
+  const isOpen = partner !== null && period?.state === 'open';
+  const openTitleKey = period?.hasEnded ? 'ended' : 'current';
 
   function selectPeriod(periodId: string | undefined): void {
     if (periodId !== route.params?.periodId) navigation.setParams({ periodId });
@@ -51,7 +53,7 @@ export function SettleScreen({ navigation, route }: TabScreenProps<'Settle'>): R
             t('label')
           )
         }
-        title={t(period?.hasEnded === false && partner ? 'title.current' : 'title.ended')}
+        title={t(`title.${isOpen ? openTitleKey : 'inactive'}`)}
         accessory={
           <IconButton
             icon={History}
