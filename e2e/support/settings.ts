@@ -25,12 +25,12 @@ export const reuseServers = env.E2E_REUSE_SERVERS === '1';
 /** The zone of both the browsers and the households. It has no daylight saving time. */
 export const timeZone = 'Asia/Tokyo';
 
-/** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
+/** Returns CHROMIUM_PATH, or else a Chromium on PATH. The headless shell opens pages fastest. */
 export function findChromium(): string {
   const directories = env.PATH?.split(path.delimiter) ?? [];
   const executablePath =
     env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
       .flatMap((name) => directories.map((directory) => path.join(directory, name)))
       .find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its binary');
