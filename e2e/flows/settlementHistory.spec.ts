@@ -59,3 +59,15 @@ test('a declined request leaves the settlement standing', async ({ couple, openA
   await expect(miaPage.getByRole('button', { name: 'Ask to reopen' })).toBeVisible();
   await expect(miaPage.getByRole('heading', { name: /even\./ })).toBeVisible();
 });
+
+test.describe('on a phone far west of the household', () => {
+  test.use({ timezoneId: 'Pacific/Honolulu' });
+
+  test('a monthly period still starts on the 1st', async ({ couple, openApp }) => {
+    const { id } = await settleCurrentPeriod(couple.mia);
+
+    const page = await openApp(couple.ken, `/settlements/${id}`);
+
+    await expect(page.getByText(/^Settled · \w+ 1\b/)).toBeVisible();
+  });
+});

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { SettlementPreview } from '@/api/generated/api.schemas';
 import { Banner } from '@/components/Banner';
 import { BreakdownCard } from '@/components/BreakdownCard';
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
 import { ShareCard } from '@/components/ShareCard';
 import { useParties } from '@/hooks/useParties';
 import type { SettleEdits } from '@/lib/settleDraft';
@@ -79,7 +79,7 @@ export function SettleForm({
           onSettled(settlementId);
         }}
       />
-      <Columns>
+      <View style={styles.actions}>
         <Button
           label={t('explanation.action')}
           variant="text"
@@ -87,7 +87,7 @@ export function SettleForm({
           onPress={() => setIsExplaining(true)}
         />
         {secondaryAction}
-      </Columns>
+      </View>
       <ExplanationSheet
         visible={isExplaining}
         parties={parties}
@@ -97,3 +97,7 @@ export function SettleForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});
