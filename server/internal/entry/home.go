@@ -12,6 +12,7 @@ import (
 	"evenkeep/server/internal/database"
 	"evenkeep/server/internal/membership"
 	"evenkeep/server/internal/model"
+	"evenkeep/server/internal/paging"
 	"evenkeep/server/internal/period"
 )
 
@@ -51,7 +52,8 @@ func (s *Service) readHome(ctx context.Context, scope membership.Scope, included
 		}
 
 		var latestRows, includedRows []entryRow
-		err = selectRows(tx, scope).Where("NOT deleted").Order("done_at DESC, entries.id DESC").Limit(homeEntryCount).Find(&latestRows).Error
+		err = selectRows(tx, scope).Where("NOT deleted").Order("done_at DESC, entries.id DESC").
+			Clauses(paging.Limit(homeEntryCount)).Find(&latestRows).Error
 		if err == nil && len(includedIDs) > 0 {
 			err = selectRows(tx, scope).Find(&includedRows, "entries.id = ANY (?::uuid[])", model.IDArray(includedIDs)).Error
 		}
