@@ -121,6 +121,19 @@ func TestFutureUpdatedAtIsClamped(t *testing.T) {
 	assert.Equal(t, server.Clock.Now(), apitest.Decode[api.Entry](response, http.StatusOK).UpdatedAt)
 }
 
+func TestUpdatedAtNeverDecreasesOnInstanceWithSlowClock(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	mia := server.CreateLoneMember()
+	entry := mia.LogChoreAt("Dishes", 1, apitest.StartTime.Add(-time.Hour))
+	server.Clock.Advance(-time.Second)
+
+	response := mia.EditEntry(entry, setQuantityAt(2, entry.UpdatedAt.Add(time.Millisecond)))
+
+	edited := apitest.Decode[api.Entry](response, http.StatusOK)
+	assert.Equal(t, []any{2, entry.UpdatedAt}, []any{edited.Quantity, edited.UpdatedAt})
+}
+
 func TestRepeatOfClampedEditDoesNotUndoLaterEdit(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

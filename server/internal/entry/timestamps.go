@@ -37,7 +37,10 @@ func stampWrite(entry *model.Entry, updatedAt, now time.Time) {
 		entry.ClampedWriteTimes = writeTimes[max(0, len(writeTimes)-maxClampedWriteCount):]
 		updatedAt = now
 	}
-	entry.UpdatedAt = updatedAt
+	// The previous write may have been stamped by an instance whose clock is ahead of this one.
+	if updatedAt.After(entry.UpdatedAt) {
+		entry.UpdatedAt = updatedAt
+	}
 }
 
 // resolveDoneAt returns the doneAt to store for an entry that has storedDoneAt, or is new.
