@@ -701,7 +701,7 @@ paths:
       tags: [settlements]
       summary: Mark the user's part as paid, or undo that
       description: >-
-        Refuses with 409 `settlement_not_active`.
+        With a `transfer`, it sets both partners' marks. Refuses with 409 `settlement_not_active`.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -722,7 +722,8 @@ paths:
       tags: [settlements]
       summary: Ask the partner to reopen the pair's latest settlement
       description: >-
-        Refuses with 409 `settlement_not_latest`, `settlement_not_active` or `partner_required`.
+        Refuses with 409 `settlement_not_latest`, `settlement_not_active`, `partner_required` or
+        `split_disabled`.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -751,7 +752,7 @@ paths:
       tags: [settlements]
       summary: Reopen the settlement's period
       description: >-
-        Refuses with 403 `own_action` or 409 `reopen_not_requested`.
+        Refuses with 403 `own_action`, or 409 `reopen_not_requested` or `split_disabled`.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:
@@ -1438,7 +1439,9 @@ components:
         label: { $ref: '#/components/schemas/ItemLabel' }
         amount: { $ref: '#/components/schemas/InputAmount' }
         paidBy:
-          description: The partner who already paid it; null for the joint budget.
+          description: >-
+            The partner who already paid it; null for the joint budget. In a response it is the nil
+            UUID after that account was deleted.
           type: string
           format: uuid
           nullable: true
