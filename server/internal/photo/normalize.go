@@ -34,7 +34,7 @@ func normalizeImage(content []byte) ([]byte, error) {
 		return nil, fmt.Errorf("decode photo: %w", err)
 	}
 	edgeLength := min(header.Width, header.Height, maxEdgeLength)
-	square := imaging.Fill(source, edgeLength, edgeLength, imaging.Center, imaging.CatmullRom)
+	square := imaging.Resize(cropToSquare(source), edgeLength, edgeLength, imaging.CatmullRom)
 	// JPEG has no alpha channel, and transparent pixels would turn black.
 	opaque := imaging.OverlayCenter(imaging.New(edgeLength, edgeLength, color.White), square, 1)
 
@@ -43,4 +43,16 @@ func normalizeImage(content []byte) ([]byte, error) {
 		return nil, fmt.Errorf("encode photo: %w", err)
 	}
 	return output.Bytes(), nil
+}
+
+// cropToSquare returns a view of the center of source. imaging.Crop would copy up to 100 MB.
+func cropToSquare(source image.Image) image.Image {
+	bounds := source.Bounds()
+	edgeLength := min(bounds.Dx(), bounds.Dy())
+	origin := bounds.Min.Add(image.Pt(bounds.Dx()-edgeLength, bounds.Dy()-edgeLength).Div(2))
+	// Every image type of the JPEG and PNG decoders has this method.
+	croppable := source.(interface {
+		SubImage(image.Rectangle) image.Image
+	})
+	return croppable.SubImage(image.Rect(0, 0, edgeLength, edgeLength).Add(origin))
 }

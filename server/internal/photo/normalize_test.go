@@ -52,6 +52,15 @@ func TestNormalizeImageCropsAndDownscalesToSquare(t *testing.T) {
 	assert.Equal(t, image.Pt(512, 512), actual.Bounds().Size())
 }
 
+func TestNormalizeImageKeepsTheCenter(t *testing.T) {
+	source := imaging.PasteCenter(imaging.New(97, 32, color.Black), imaging.New(34, 32, color.White))
+
+	actual := normalizeAndDecode(t, encodeImage(t, source, imaging.JPEG))
+
+	assert.InDelta(t, 255, getLuminance(actual, 1, 16), 16, "left edge")
+	assert.InDelta(t, 255, getLuminance(actual, 30, 16), 16, "right edge")
+}
+
 func TestNormalizeImageDoesNotUpscale(t *testing.T) {
 	actual := normalizeAndDecode(t, encodeImage(t, imaging.New(40, 90, color.White), imaging.PNG))
 
