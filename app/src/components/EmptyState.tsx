@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -14,11 +14,15 @@ interface EmptyStateProps {
   paired?: boolean;
 }
 
+/** Under this window height, a full-size mascot would push the message out of view. */
+const minHeightForLargeMascot = 700;
+
 /** The mascot, one line and one action, centred in the space that is left. */
 export function EmptyState({ message, description, action, paired }: EmptyStateProps): ReactNode {
+  const isShortWindow = useWindowDimensions().height < minHeightForLargeMascot;
   return (
     <View style={styles.container}>
-      <Mascot paired={paired} />
+      <Mascot paired={paired} size={isShortWindow ? 104 : undefined} />
       <View style={styles.text}>
         <Text variant="quote" align="center">
           {message}

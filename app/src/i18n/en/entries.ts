@@ -22,7 +22,7 @@ export const entries = {
   },
   log: {
     label: 'Log chore',
-    title: 'What did you <accent>get done</accent>?',
+    title: 'What did you <accent>get\u00a0done</accent>?',
     submit: 'Log it · {{amount}}',
     chooseFirst: 'Pick a chore',
     noChores: 'There are no active chores to log.',

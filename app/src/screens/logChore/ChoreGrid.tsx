@@ -83,7 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.primary,
     backgroundColor: colors.primaryTint,
   },
-  name: { flexGrow: 1, marginTop: 12, marginBottom: 2, fontSize: 14 },
+  name: { flexGrow: 1, marginTop: 12, marginBottom: 2 },
   value: { fontSize: 21 },
   longValue: { fontSize: 17 },
 }));

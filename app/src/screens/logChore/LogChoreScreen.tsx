@@ -20,7 +20,7 @@ import { useEntryWrites } from '@/hooks/useEntryWrites';
 import { generateId } from '@/lib/ids';
 import type { RootScreenProps } from '@/navigation/types';
 import { convertToEntryChore } from '@/outbox/entryWrites';
-import { useTheme } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 import { ChoreGrid } from './ChoreGrid';
 
@@ -63,7 +63,7 @@ export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): Rea
 
   const areFieldsPinned = height / fontScale >= minHeightForPinnedFields;
   const fields = (
-    <RowGroup style={{ backgroundColor: colors.background }}>
+    <RowGroup style={{ backgroundColor: colors.background, marginBottom: spacing.xs }}>
       <WhenField value={doneAt} onChange={setDoneAt} />
       <QuantityField value={quantity} onChange={setQuantity} />
     </RowGroup>
