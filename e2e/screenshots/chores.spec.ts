@@ -44,6 +44,7 @@ test('adding a chore', async ({ couple, openApp, capture, t }) => {
   await capture(page, 'chore-icons');
 
   await page.getByRole('radio', { name: t('chores:icons.bath') }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.getByLabel(t('chores:editor.name')).fill('');
   await page.getByLabel(t('chores:editor.interval')).fill('0');
   await page.getByRole('button', { name: t('chores:editor.create') }).click();

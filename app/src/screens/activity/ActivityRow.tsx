@@ -38,13 +38,13 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactNode {
         <Icon icon={getActivityIcon(kind)} color={color} />
       </IconTile>
       <View style={styles.text}>
+        <Text variant="label">{formatTime(createdAt)}</Text>
         <Text variant="bodyStrong">{sentence}</Text>
         {details.map((detail) => (
-          <Text key={detail} variant="caption" color="text">
+          <Text key={detail} variant="caption">
             {detail}
           </Text>
         ))}
-        <Text variant="caption">{formatTime(createdAt)}</Text>
       </View>
     </>
   );

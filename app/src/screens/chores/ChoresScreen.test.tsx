@@ -159,7 +159,7 @@ describe('reordering', () => {
     const { setOnline } = await renderChores();
     await setOnline(false);
 
-    fireEvent(screen.getAllByTestId('drag-handle', { hidden: true })[0], 'pressIn');
+    fireEvent.press(screen.getAllByTestId('drag-handle', { hidden: true })[0]);
 
     expect(screen.getByText(/Reordering needs a connection/)).toBeOnTheScreen();
   });

@@ -19,7 +19,8 @@ export function DragHandle({ onDrag }: { onDrag: () => void }): ReactNode {
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      onPressIn={isOnline ? onDrag : () => showToast({ message: t('row.reorderOffline') })}
+      onPressIn={isOnline ? onDrag : undefined}
+      onPress={isOnline ? undefined : () => showToast({ message: t('row.reorderOffline') })}
       style={styles.handle}
     >
       <Icon icon={GripVertical} color={isOnline ? 'textSecondary' : 'inactive'} size={18} />

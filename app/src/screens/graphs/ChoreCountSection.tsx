@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Period } from '@/api/generated/api.schemas';
 import { Card } from '@/components/Card';
@@ -35,7 +35,12 @@ function ChoreCountChart({ period }: { period: Period }): ReactNode {
           <>
             <ChoreDonut graph={graph} />
             <Divider />
-            <EarningsLegend subject={t('counts.earned')} earnings={graph.earnings} />
+            <View style={styles.earnings}>
+              <Text aria-hidden variant="label" align="center">
+                {t('counts.earned')}
+              </Text>
+              <EarningsLegend subject={t('counts.earned')} earnings={graph.earnings} />
+            </View>
           </>
         )
       }
@@ -99,5 +104,6 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   card: { gap: spacing.md },
+  earnings: { gap: spacing.xs },
   emptyMessage: { paddingVertical: spacing.lg },
 });

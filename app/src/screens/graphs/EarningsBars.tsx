@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import type { EarningsBucket } from '@/api/generated/api.schemas';
@@ -35,23 +36,25 @@ export function EarningsBars({ buckets, width }: EarningsBarsProps): ReactNode {
   );
 
   return (
-    <BarChart
-      data={bars}
-      maxValue={Math.max(...bars.map(({ value }) => value))}
-      width={width}
-      height={plotHeight}
-      barWidth={barWidth}
-      barBorderRadius={barWidth / 2}
-      minHeight={minBarHeight}
-      initialSpacing={groupGap / 2}
-      endSpacing={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      yAxisExtraHeight={10}
-      hideAxesAndRules
-      disablePress
-      disableScroll
-    />
+    <View style={{ paddingLeft: groupGap / 2 }}>
+      <BarChart
+        data={bars}
+        maxValue={Math.max(...bars.map(({ value }) => value))}
+        width={width - groupGap / 2}
+        height={plotHeight}
+        barWidth={barWidth}
+        barBorderRadius={barWidth / 2}
+        minHeight={minBarHeight}
+        initialSpacing={0}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        yAxisExtraHeight={10}
+        hideAxesAndRules
+        disablePress
+        disableScroll
+      />
+    </View>
   );
 }
