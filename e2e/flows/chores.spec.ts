@@ -44,8 +44,7 @@ test('a dragged order persists for both partners', async ({ couple, openApp }) =
   await dragChoreRow(getChoreRow(miaPage, 'Dishes'), getChoreRow(miaPage, 'Cleaning'));
 
   await expect(kenPage.getByTestId('chore-row')).toHaveText(expectedOrder);
-  await miaPage.goto('/');
-  await openTab(miaPage, 'Chores');
+  await miaPage.reload();
   await expect(miaPage.getByTestId('chore-row')).toHaveText(expectedOrder);
 });
 

@@ -1,3 +1,4 @@
+import type { ChoreTypeList } from '../../app/src/api/generated/api.schemas';
 import {
   callApi,
   createCouple,
@@ -50,6 +51,16 @@ test('adding a chore', async ({ couple, openApp, capture, t }) => {
   await page.getByRole('button', { name: t('chores:editor.create') }).click();
   await expect(page.getByText(t('chores:editor.nameRequired'))).toBeVisible();
   await capture(page, 'chore-invalid');
+});
+
+test('Chores with an empty list', async ({ couple, openApp, capture, t }) => {
+  const { items } = await callApi<ChoreTypeList>(couple.mia, 'GET /chore-types');
+  await Promise.all(items.map(({ id }) => callApi(couple.mia, `DELETE /chore-types/${id}`)));
+
+  const page = await openApp(couple.mia, '/chores');
+
+  await expect(page.getByText(t('chores:empty'))).toBeVisible();
+  await capture(page, 'chores-empty');
 });
 
 test('Chores and Graphs with the longest text', async ({ language, openApp, capture, t }) => {

@@ -3,6 +3,7 @@ export const activity = {
   title: 'Every change, <accent>in the open</accent>.',
   empty: 'No changes yet.',
   emptyDescription: 'New values, edited entries and settlements will show up here.',
+  partnerName: '{{name}}',
   subjects: {
     ownCosts: 'your essential costs',
     memberCosts: "{{name}}'s essential costs",

@@ -5,7 +5,7 @@ export const chores = {
   add: 'Add a chore',
   empty: 'No chores on the list. Add the ones that keep your home going.',
   activity: 'Activity',
-  activityDescription: 'Who changed what, and when',
+  activityDescription: 'Who changed what',
   row: {
     done: 'Done {{when}}',
     neverDone: 'Not done yet',
@@ -43,7 +43,7 @@ export const chores = {
     icon: 'Icon',
     iconTitle: 'Pick an <accent>icon</accent>.',
     active: 'Active',
-    activeDescription: 'Turn it off to hide it when you log a chore.',
+    activeDescription: "While off, it can't be logged.",
     valueNotice: "A new value doesn't change what's already logged.",
     agreementNotice: 'It applies right away, and {{name}} is asked to agree.',
     create: 'Add chore',

@@ -23,6 +23,7 @@ export const graphs = {
   },
   intervalLabel: 'Earnings by',
   intervals: { day: 'Day', week: 'Week', month: 'Month' },
+  monthRange: '{{startMonth}} {{startYear}} – {{endMonth}} {{endYear}}',
   earlier: 'Earlier',
   later: 'Later',
   summary: '{{subject}}: {{values}}',

@@ -1,10 +1,11 @@
 import type { activity as english } from '../en/activity';
 
 export const activity: typeof english = {
-  label: '変更履歴',
+  label: 'アクティビティ',
   title: '変えたことは、\n<accent>ぜんぶここに</accent>。',
   empty: 'まだ変更はありません。',
   emptyDescription: '金額の変更や記録の編集、精算がここに表示されます。',
+  partnerName: '{{name}}さん',
   subjects: {
     ownCosts: 'あなたの必要経費',
     memberCosts: '{{name}}の必要経費',

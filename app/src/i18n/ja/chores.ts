@@ -6,8 +6,8 @@ export const chores: typeof english = {
   titleAlone: 'わが家の\n家事の<accent>ねだん</accent>。',
   add: '家事を追加',
   empty: '家事がまだありません。\nいつもの家事を追加しましょう。',
-  activity: '変更履歴',
-  activityDescription: 'だれが、いつ、何を変えたか',
+  activity: 'アクティビティ',
+  activityDescription: 'だれが何を変えたか',
   row: {
     done: '前回：{{when}}',
     neverDone: 'まだ記録なし',
@@ -28,7 +28,7 @@ export const chores: typeof english = {
   },
   editor: {
     newLabel: '家事を追加',
-    newTitle: 'ほかには、<accent>どんな家事</accent>？',
+    newTitle: '<accent>名もなき家事</accent>にも、\n名前をつけよう。',
     editLabel: '家事を編集',
     editTitle: '<accent>納得</accent>できる内容に。',
     templates: 'よくある家事から選ぶ',
@@ -45,7 +45,7 @@ export const chores: typeof english = {
     icon: 'アイコン',
     iconTitle: '<accent>アイコン</accent>を選ぶ',
     active: 'この家事を使う',
-    activeDescription: 'オフにすると、記録画面に表示されません。',
+    activeDescription: 'オフの間は記録できません。',
     valueNotice: '金額を変えても、記録済みの家事は変わりません。',
     agreementNotice: 'すぐに反映され、{{name}}さんに同意の確認が届きます。',
     create: '追加する',

@@ -9,16 +9,21 @@ export function useActivitySentence(activity: Activity): string {
   const { getMember } = useMembers();
   const { kind, actorId, subjectUserId, before, after } = activity;
 
+  function describePerson(userId: string | null): string {
+    const { isSelf, memberIndex, label } = getMember(userId);
+    // Japanese adds an honorific to a name, but not to "You" or "Former partner".
+    return isSelf || memberIndex === null ? label : t('partnerName', { name: label });
+  }
+
   function describeCosts(): string {
-    const { isSelf, name } = getMember(subjectUserId);
-    if (isSelf) return t('subjects.ownCosts');
+    if (getMember(subjectUserId).isSelf) return t('subjects.ownCosts');
     return subjectUserId === actorId
       ? t('subjects.actorCosts')
-      : t('subjects.memberCosts', { name });
+      : t('subjects.memberCosts', { name: describePerson(subjectUserId) });
   }
 
   return t([`sentences.${kind}`, 'unknownKind'], {
-    actor: getMember(actorId).label,
+    actor: describePerson(actorId),
     subject: after.choreName ?? before.choreName ?? describeCosts(),
   });
 }

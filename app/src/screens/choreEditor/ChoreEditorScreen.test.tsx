@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/stack';
+import { fillFields, pressButton, pressControl } from '@/testing/forms';
 import {
   advanceTime,
   buildChoreType,
@@ -22,18 +23,6 @@ function renderDishes(api = createMemoryApi()) {
   return renderApp({ api, route: 'ChoreEditor', params: { choreTypeId: CHORE_TYPE_IDS.dishes } });
 }
 
-async function fillFields(textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(screen.getByLabelText(label), text);
-  }
-  await advanceTime(0);
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 function getRouteName() {
   return navigationRef.getCurrentRoute()?.name;
 }
@@ -43,9 +32,9 @@ describe('adding', () => {
     const { api } = await renderNewChore();
 
     await fillFields({ ...validFields, 'Due every (days)': '14', Rules: 'Inside and out' });
-    await pressControl(/^Icon/);
-    await pressControl('Spray', 'radio');
-    await pressControl('Add chore');
+    await pressButton(/^Icon/);
+    await pressControl('radio', 'Spray');
+    await pressButton('Add chore');
 
     expect(api.state.choreTypes.at(-1)).toMatchObject({
       name: 'Windows',
@@ -62,8 +51,8 @@ describe('adding', () => {
     const { api } = await renderNewChore();
     await fillFields({ Name: 'Something else' });
 
-    await pressControl('Groceries', 'radio');
-    await pressControl('Add chore');
+    await pressControl('radio', 'Groceries');
+    await pressButton('Add chore');
 
     expect(api.state.choreTypes.at(-1)).toMatchObject({
       name: 'Groceries',
@@ -84,8 +73,8 @@ describe('adding', () => {
     api.loseResponse('PUT /chore-types/:id', { times: 1 });
     await fillFields(validFields);
 
-    await pressControl('Add chore');
-    await pressControl('Add chore');
+    await pressButton('Add chore');
+    await pressButton('Add chore');
 
     expect(api.getRequests('PUT /chore-types/:id')).toHaveLength(2);
     expect(api.state.choreTypes).toHaveLength(6);
@@ -96,7 +85,7 @@ describe('adding', () => {
     await fillFields(validFields);
     await setOnline(false);
 
-    await pressControl('Add chore');
+    await pressButton('Add chore');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Windows');
@@ -107,7 +96,7 @@ describe('adding', () => {
     api.refuse('PUT /chore-types/:id', 409, 'chore_limit_reached');
     await fillFields(validFields);
 
-    await pressControl('Add chore');
+    await pressButton('Add chore');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/up to 200 chores/);
   });
@@ -124,7 +113,7 @@ describe('limits', () => {
     const { api } = await renderNewChore();
 
     await fillFields({ ...validFields, ...fields });
-    await pressControl('Add chore');
+    await pressButton('Add chore');
 
     expect(api.state.choreTypes[5]).toMatchObject(expectedFields);
   });
@@ -141,7 +130,7 @@ describe('limits', () => {
     const { api } = await renderNewChore();
 
     await fillFields({ ...validFields, ...fields });
-    await pressControl('Add chore');
+    await pressButton('Add chore');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
     expect(api.getRequests('PUT /chore-types/:id')).toEqual([]);
@@ -152,8 +141,8 @@ describe('editing', () => {
   it('saves a chore as inactive', async () => {
     const { api } = await renderDishes();
 
-    await pressControl('Active', 'switch');
-    await pressControl('Save');
+    await pressControl('switch', 'Active');
+    await pressButton('Save');
 
     expect(api.state.choreTypes[0]).toMatchObject({ name: 'Dishes', active: false });
   });
@@ -163,7 +152,7 @@ describe('editing', () => {
     const { api } = await renderDishes(createMemoryApi({ choreTypes }));
 
     await fillFields({ 'Due every (days)': '' });
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(api.state.choreTypes[0].intervalDays).toBeNull();
   });
@@ -183,7 +172,7 @@ describe('editing', () => {
 
     await emitEvent({ type: 'chore_types_changed', actorId: KEN_ID });
     await advanceTime(1_000);
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(api.state.choreTypes[0]).toMatchObject({ name: 'Washing-up', unitValue: 120 });
   });
@@ -206,7 +195,7 @@ describe('leaving', () => {
 
   it.each([
     ['typed text', () => fillFields({ Name: 'Windows' })],
-    ['a picked common chore', () => pressControl('Groceries', 'radio')],
+    ['a picked common chore', () => pressControl('radio', 'Groceries')],
   ])('asks before discarding %s', async (_description, changeForm) => {
     await renderNewChore();
     await changeForm();
@@ -222,9 +211,9 @@ describe('removing', () => {
   it('deletes a chore that nobody has logged, after saying that it is final', async () => {
     const { api } = await renderDishes();
 
-    await pressControl('Delete chore');
+    await pressButton('Delete chore');
     expect(screen.getByText(/This can't be undone/)).toBeOnTheScreen();
-    await pressControl('Delete');
+    await pressButton('Delete');
 
     expect(api.state.choreTypes).toHaveLength(4);
     expect(getRouteName()).not.toBe('ChoreEditor');
@@ -233,9 +222,9 @@ describe('removing', () => {
   it('archives a chore that has entries, after saying that they still count', async () => {
     const { api } = await renderDishes(createMemoryApi({ entries: [buildEntry()] }));
 
-    await pressControl('Archive chore');
+    await pressButton('Archive chore');
     expect(screen.getByText(/What was logged still counts/)).toBeOnTheScreen();
-    await pressControl('Archive');
+    await pressButton('Archive');
 
     expect(api.state.choreTypes[0].archived).toBe(true);
   });
@@ -244,8 +233,8 @@ describe('removing', () => {
     const { api } = await renderDishes();
     api.fail('DELETE /chore-types/:id');
 
-    await pressControl('Delete chore');
-    await pressControl('Delete');
+    await pressButton('Delete chore');
+    await pressButton('Delete');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong on our side/);
   });

@@ -1,7 +1,10 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 
 import type { ChoreType } from '@/api/generated/api.schemas';
 import { RowGroupItem } from '@/components/RowGroupItem';
@@ -35,6 +38,19 @@ export function ChoreList(props: ChoreListProps): ReactNode {
   const { waiting } = useAgreements();
   const today = useToday();
   const refreshControl = useRefreshControl(onRefresh);
+  const [isDragging, setIsDragging] = useState(false);
+  // The list is gesture-handler's, whose scroll gesture would otherwise take over a fast drag.
+  const scrollGestureProps = { enabled: !isDragging };
+
+  function handleDragBegin(): void {
+    setIsDragging(true);
+    void impactAsync(ImpactFeedbackStyle.Medium);
+  }
+
+  function handleDragEnd({ data, from, to }: DragEndParams<ChoreType>): void {
+    setIsDragging(false);
+    if (from !== to) saveOrder(data);
+  }
 
   function renderRow({ item, drag, isActive }: RenderItemParams<ChoreType>): ReactNode {
     const index = choreTypes.indexOf(item);
@@ -70,14 +86,16 @@ export function ChoreList(props: ChoreListProps): ReactNode {
       ListEmptyComponent={placeholder}
       ListFooterComponent={footer}
       refreshControl={refreshControl}
+      initialNumToRender={15}
       activationDistance={5}
       dragHitSlop={dragArea}
-      onDragBegin={() => void impactAsync(ImpactFeedbackStyle.Medium)}
+      onDragBegin={handleDragBegin}
       onPlaceholderIndexChange={() => void selectionAsync()}
-      onDragEnd={({ data, from, to }) => from !== to && saveOrder(data)}
+      onDragEnd={handleDragEnd}
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={[screenContentStyle, styles.content]}
+      {...scrollGestureProps}
     />
   );
 }

@@ -28,11 +28,23 @@ interface EarningsCardProps {
 /** The bar chart with its pager, which stays usable when a page does not load. */
 export function EarningsCard({ query, pageIndex, onPageChange }: EarningsCardProps): ReactNode {
   const { t } = useTranslation('graphs');
-  const { formatDateRange } = useDateFormat();
+  const { formatDate, formatDateRange } = useDateFormat();
   const today = useToday();
   const { data: page, isPlaceholderData } = query;
-  const range =
-    page && formatDateRange(page, { withYear: !isSameYear({ start: page.start, end: today }) });
+  const range = page && describeRange(page);
+
+  function describeRange({ interval, start, end }: EarningsPage): string {
+    if (interval !== 'month') {
+      const isInEarlierYear = end < today && !isSameYear({ start: end, end: today });
+      return formatDateRange({ start, end }, { withYear: isInEarlierYear });
+    }
+    return t('monthRange', {
+      startMonth: formatDate(start, 'shortMonth'),
+      startYear: formatDate(start, 'year'),
+      endMonth: formatDate(end, 'shortMonth'),
+      endYear: formatDate(end, 'year'),
+    });
+  }
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Entry } from '@/api/generated/api.schemas';
+import { pressButton, pressControl } from '@/testing/forms';
 import {
   advanceTime,
   buildEntry,
@@ -32,11 +33,6 @@ function renderGraphs(...overrides: Partial<Entry>[]) {
   return renderApp({ api: createApi(...overrides), route: 'Graphs' });
 }
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 describe('headline', () => {
   it.each([
     ['Sunday was your busiest day.', 'Day', [{}, { ...kensCooking, doneAt: sunday }]],
@@ -49,7 +45,7 @@ describe('headline', () => {
   ])('says "%s" (%#)', async (expectedHeadline, interval, entries) => {
     await renderGraphs(...entries);
 
-    await pressControl(interval, 'radio');
+    await pressControl('radio', interval);
 
     expect(screen.getByRole('heading', { name: expectedHeadline })).toBeOnTheScreen();
   });
@@ -66,7 +62,7 @@ describe('earnings', () => {
   it('shows the exact values of a tapped day', async () => {
     await renderGraphs(kensCooking, { doneAt: sunday, quantity: 2 });
 
-    await pressControl(/^Sun, Jan 18/, 'radio');
+    await pressControl('radio', /^Sun, Jan 18/);
 
     expect(screen.getByTestId('bucket-readout', { hidden: true })).toHaveTextContent(
       'Sun, Jan 18¥200¥0',
@@ -82,7 +78,7 @@ describe('earnings', () => {
   it('pages back as far as there are entries', async () => {
     await renderGraphs({ doneAt: lastSaturday });
 
-    await pressControl('Earlier');
+    await pressButton('Earlier');
 
     expect(screen.getByLabelText('Jan 11 – 17: You ¥100, Ken ¥0')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Earlier' })).toBeDisabled();
@@ -97,10 +93,10 @@ describe('earnings', () => {
   it('can page forward from a page that did not load', async () => {
     const { setOnline } = await renderGraphs({}, { doneAt: lastSaturday });
     await setOnline(false);
-    await pressControl('Earlier');
+    await pressButton('Earlier');
     expect(screen.getByText(/Connect and try again/)).toBeOnTheScreen();
 
-    await pressControl('Later');
+    await pressButton('Later');
 
     expect(screen.getByLabelText('Jan 18 – 24: You ¥100, Ken ¥0')).toBeOnTheScreen();
   });
@@ -110,7 +106,7 @@ describe('earnings', () => {
     api.fail('GET /graphs/earnings', { times: 1 });
     await renderApp({ api, route: 'Graphs' });
 
-    await pressControl('Retry');
+    await pressButton('Retry');
 
     expect(screen.getByLabelText('Jan 18 – 24: You ¥100, Ken ¥0')).toBeOnTheScreen();
   });
@@ -137,8 +133,8 @@ describe('what got done', () => {
   it('shows an earlier period when it is picked', async () => {
     await renderGraphs({}, { ...december, quantity: 5 });
 
-    await pressControl('Period: Jan 1 – 31');
-    await pressControl('Dec 1 – 31, 2025', 'radio');
+    await pressButton('Period: Jan 1 – 31');
+    await pressControl('radio', 'Dec 1 – 31, 2025');
     await advanceTime(1_000);
 
     expect(screen.getByLabelText('Earned in this period: You ¥500, Ken ¥0')).toBeOnTheScreen();
@@ -169,8 +165,8 @@ it('shows data with the split off', async () => {
 describe('pending writes', () => {
   async function logLaundry({ navigate }: TestApp) {
     await navigate('LogChore');
-    await pressControl(/^Laundry/, 'radio');
-    await pressControl(/^Log it/);
+    await pressControl('radio', /^Laundry/);
+    await pressButton(/^Log it/);
     await navigate('Graphs');
   }
 

@@ -31,7 +31,7 @@ export function GraphsScreen({ navigation }: TabScreenProps<'Graphs'>): ReactNod
   const headline = useEarningsHeadline(hasNoEntries ? undefined : earningsQuery.data);
 
   return (
-    <Screen onRefresh={() => invalidateQueriesFor(queryClient, 'entry_updated')}>
+    <Screen onRefresh={() => invalidateQueriesFor(queryClient, 'resync')}>
       <ScreenHeader label={t('label')} title={headline} />
       <OfflineBanner />
       {hasNoEntries ? (
