@@ -3,15 +3,15 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { createCouple, logChore, saveSettings } from '../support/api';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type Translate } from '../support/fixtures';
 import { repositoryDirectory } from '../support/settings';
 
-/** Opens Settings, and returns functions that find a button by the translation key of its name. */
-async function openSettings(page: Page, t: (key: string) => string) {
-  const getButton = (key: string) => page.getByRole('button', { name: t(key) }).last();
+/** Opens Settings, and returns functions that find and press the topmost button with a name. */
+async function openSettings(page: Page, t: Translate) {
+  const getButton = (name: string) => page.getByRole('button', { name }).last();
   await page.getByRole('tab', { name: t('common:tabs.Settings') }).click();
-  await expect(getButton('settings:schedule.label')).toBeVisible();
-  return { getButton, pressButton: (key: string) => getButton(key).click() };
+  await expect(getButton(t('settings:schedule.label'))).toBeVisible();
+  return { getButton, pressButton: (name: string) => getButton(name).click() };
 }
 
 test('settings and its sheets', async ({ openApp, capture, t, language }) => {
@@ -20,25 +20,25 @@ test('settings and its sheets', async ({ openApp, capture, t, language }) => {
   const { getButton, pressButton } = await openSettings(page, t);
   await capture(page, 'settings', { fullHeight: true });
 
-  await pressButton('settings:currency.label');
+  await pressButton(t('settings:currency.label'));
   await page.getByRole('radio', { name: /USD/ }).click();
-  await expect(getButton('settings:currency.confirm')).toBeVisible();
+  await expect(getButton(t('settings:currency.confirm'))).toBeVisible();
   await capture(page, 'settings-currency');
-  await pressButton('common:cancel');
+  await pressButton(t('common:cancel'));
 
-  await pressButton('settings:timeZone.label');
+  await pressButton(t('settings:timeZone.label'));
   await expect(
     page.getByRole('radio', { name: t('settings:timeZone.cities.Tokyo') }),
   ).toBeVisible();
   await capture(page, 'settings-time-zone');
-  await pressButton('common:close');
+  await pressButton(t('common:close'));
 
-  await pressButton('settings:appearance.label');
+  await pressButton(t('settings:appearance.label'));
   await expect(page.getByRole('radio', { name: t('settings:appearance.dark') })).toBeVisible();
   await capture(page, 'settings-appearance');
-  await pressButton('common:close');
+  await pressButton(t('common:close'));
 
-  await pressButton('settings:schedule.label');
+  await pressButton(t('settings:schedule.label'));
   await expect(page.getByText(t('settings:schedule.next'), { exact: true })).toBeVisible();
   await capture(page, 'schedule');
 
@@ -46,8 +46,8 @@ test('settings and its sheets', async ({ openApp, capture, t, language }) => {
   await expect(page.getByRole('textbox')).toBeVisible();
   await capture(page, 'schedule-days');
 
-  await pressButton('common:back');
-  await expect(getButton('common:discard.confirm')).toBeVisible();
+  await pressButton(t('common:back'));
+  await expect(getButton(t('common:discard.confirm'))).toBeVisible();
   await capture(page, 'discard-changes');
 });
 
@@ -72,13 +72,13 @@ test('essential costs with the longest name and the largest amount', async ({
   const { getButton, pressButton } = await openSettings(page, t);
   await capture(page, 'settings-long-names');
 
-  await pressButton('settings:costs.label');
-  await expect(getButton('agreements:agree')).toBeVisible();
+  await pressButton(t('settings:costs.label'));
+  await expect(getButton(t('agreements:agree'))).toBeVisible();
   await capture(page, 'essential-costs', { fullHeight: true });
 
-  await pressButton('settings:costs.ownCosts');
-  await pressButton('settings:costs.addItem');
-  await pressButton('common:save');
+  await pressButton(t('settings:costs.ownCosts'));
+  await pressButton(t('settings:costs.addItem'));
+  await pressButton(t('common:save'));
   await expect(page.getByRole('alert')).toHaveCount(2);
   await capture(page, 'essential-cost-editor', { fullHeight: true });
 });
@@ -98,13 +98,13 @@ test('account screens', async ({ openApp, capture, t, language }) => {
     ['delete-account', 'account:delete.label', 'account:delete.submit'],
   ] as const;
   for (const [name, rowKey, expectedButtonKey] of screens) {
-    await pressButton(rowKey);
-    await expect(getButton(expectedButtonKey)).toBeVisible();
+    await pressButton(t(rowKey));
+    await expect(getButton(t(expectedButtonKey))).toBeVisible();
     await capture(page, name, { fullHeight: true });
-    await pressButton('common:back');
+    await pressButton(t('common:back'));
   }
 
-  await pressButton('account:signOut.label');
+  await pressButton(t('account:signOut.label'));
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture(page, 'sign-out');
 });
@@ -115,16 +115,16 @@ test('a photo, and settings without a connection', async ({ openApp, capture, t,
   const { getButton, pressButton } = await openSettings(page, t);
 
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton('settings:photo.add');
+  await pressButton(t('settings:photo.add'));
   await (await fileChooser).setFiles(path.join(repositoryDirectory, 'app/assets/icon-dark.png'));
-  await pressButton('settings:photo.change');
-  await expect(getButton('settings:photo.remove')).toBeVisible();
+  await pressButton(t('settings:photo.change'));
+  await expect(getButton(t('settings:photo.remove'))).toBeVisible();
   await expect(page.getByText(t('settings:photo.saved'))).toBeHidden();
   await capture(page, 'settings-photo');
-  await pressButton('common:close');
+  await pressButton(t('common:close'));
 
   await page.context().setOffline(true);
-  await pressButton('account:leave.label');
-  await expect(getButton('common:retry')).toBeVisible();
+  await pressButton(t('account:leave.label'));
+  await expect(getButton(t('common:retry'))).toBeVisible();
   await capture(page, 'leave-household-offline');
 });

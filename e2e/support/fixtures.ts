@@ -14,7 +14,7 @@ export interface TestOptions {
   variants: Variant[];
 }
 
-type Translate = typeof i18n.t;
+export type Translate = typeof i18n.t;
 
 interface Fixtures {
   /** A new paired JPY household with only the sample chores. */
