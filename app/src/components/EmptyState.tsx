@@ -21,7 +21,7 @@ const minHeightForLargeMascot = 700;
 export function EmptyState({ message, description, action, paired }: EmptyStateProps): ReactNode {
   const isShortWindow = useWindowDimensions().height < minHeightForLargeMascot;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isShortWindow && styles.compact]}>
       <Mascot paired={paired} size={isShortWindow ? 104 : undefined} />
       <View style={styles.text}>
         <Text variant="quote" align="center">
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.lg,
   },
+  compact: { paddingVertical: 0 },
   text: { maxWidth: 300, gap: spacing.xs },
   action: { paddingHorizontal: spacing.lg },
 });

@@ -23,7 +23,7 @@ export const home: typeof english = {
     title: '精算しましょう',
     description: '{{period}}の分',
   },
-  empty: 'まだ記録がありません。\n「家事を記録」から始めましょう。',
+  empty: '最初の家事を記録しましょう。',
   logChore: '家事を記録',
   allEntries: 'すべての記録を見る',
 };
