@@ -16,6 +16,7 @@ import (
 	"github.com/alicebob/miniredis/v2"
 	"github.com/caarlos0/env/v11"
 
+	"evenkeep/server/dev/localdb"
 	"evenkeep/server/dev/standin"
 	"evenkeep/server/internal/app"
 	"evenkeep/server/internal/clock"
@@ -69,7 +70,7 @@ func runServer(ctx context.Context, environment map[string]string) (err error) {
 	if err != nil {
 		return fmt.Errorf("read DEMO_TIME_ZONE: %w", err)
 	}
-	db, err := prepareDatabase(ctx, serverConfig)
+	db, err := localdb.Prepare(ctx, serverConfig.DatabaseURL, serverConfig.DatabaseMaxConnections)
 	if err != nil {
 		return err
 	}

@@ -17,6 +17,7 @@ import (
 	"github.com/gorilla/websocket"
 
 	"evenkeep/server/api"
+	"evenkeep/server/dev/deployment"
 	"evenkeep/server/dev/localserver"
 	"evenkeep/server/internal/photo"
 	"evenkeep/server/internal/storage"
@@ -25,33 +26,33 @@ import (
 const attemptLimit = 10
 
 func (s *suite) checkPasswordReset(ctx context.Context) error {
-	user, err := signUp(ctx, s.instances)
+	user, err := signUp(ctx, s.Instances)
 	if err != nil {
 		return err
 	}
-	if _, err := user.pinTo(s.first).send(ctx, http.MethodPost, "/auth/password-reset", api.PasswordResetRequest{Email: user.email}); err != nil {
+	if _, err := user.PinTo(s.first).Send(ctx, http.MethodPost, "/auth/password-reset", api.PasswordResetRequest{Email: user.Email}); err != nil {
 		return err
 	}
-	if err := waitUntil(ctx, "the mail arrives", func() bool { return len(s.smtp.Messages()) > 0 }); err != nil {
+	if err := deployment.WaitUntil(ctx, "the mail arrives", func() bool { return len(s.SMTP.Messages()) > 0 }); err != nil {
 		return err
 	}
-	code := regexp.MustCompile(`\d{6}`).FindString(s.smtp.Messages()[0].Body)
-	confirmation := api.PasswordResetConfirmation{Email: user.email, Code: code, Password: password + ", changed"}
-	_, err = user.pinTo(s.second).send(ctx, http.MethodPost, "/auth/password-reset/confirm", confirmation)
+	code := regexp.MustCompile(`\d{6}`).FindString(s.SMTP.Messages()[0].Body)
+	confirmation := api.PasswordResetConfirmation{Email: user.Email, Code: code, Password: password + ", changed"}
+	_, err = user.PinTo(s.second).Send(ctx, http.MethodPost, "/auth/password-reset/confirm", confirmation)
 	return err
 }
 
 func (s *suite) checkPhoto(ctx context.Context) error {
-	owner, partner := s.couple.members[0].pinTo(s.first), s.couple.members[1].pinTo(s.second)
+	owner, partner := s.couple.members[0].PinTo(s.first), s.couple.members[1].PinTo(s.second)
 	var upload bytes.Buffer
 	if err := png.Encode(&upload, image.NewGray(image.Rect(0, 0, 64, 64))); err != nil {
 		return err
 	}
-	user, err := call[api.User](ctx, owner, http.MethodPut, "/account/photo", upload.Bytes())
+	user, err := deployment.Call[api.User](ctx, owner, http.MethodPut, "/account/photo", upload.Bytes())
 	if err != nil {
 		return err
 	}
-	download, err := partner.send(ctx, http.MethodGet, fmt.Sprintf("/members/%s/photo", owner.userID), nil)
+	download, err := partner.Send(ctx, http.MethodGet, fmt.Sprintf("/members/%s/photo", owner.UserID), nil)
 	if err != nil {
 		return err
 	}
@@ -59,11 +60,11 @@ func (s *suite) checkPhoto(ctx context.Context) error {
 		return err
 	}
 
-	if _, err := owner.send(ctx, http.MethodDelete, "/account/photo", nil); err != nil {
+	if _, err := owner.Send(ctx, http.MethodDelete, "/account/photo", nil); err != nil {
 		return err
 	}
-	store := storage.NewS3Store(s.s3.Config())
-	return waitUntil(ctx, "the object is deleted", func() bool {
+	store := storage.NewS3Store(s.S3.Config())
+	return deployment.WaitUntil(ctx, "the object is deleted", func() bool {
 		_, err := store.Get(ctx, photo.Reference{UserID: user.ID, Version: *user.PhotoVersion}.Key())
 		return errors.Is(err, storage.ErrNotFound)
 	})
@@ -77,8 +78,8 @@ func (s *suite) checkRateLimit(ctx context.Context) error {
 		if attemptIndex == attemptLimit {
 			expectedCode = api.ErrorCodeRateLimited
 		}
-		_, err := client{}.sendOnce(ctx, s.instances[attemptIndex%2], http.MethodPost, "/auth/signin", request)
-		if !hasErrorCode(err, expectedCode) {
+		_, err := deployment.Client{}.SendOnce(ctx, s.Instances[attemptIndex%2], http.MethodPost, "/auth/signin", request)
+		if !deployment.HasErrorCode(err, expectedCode) {
 			return errors.Join(fmt.Errorf("attempt %d: expected %s", attemptIndex+1, expectedCode), err)
 		}
 	}
@@ -88,12 +89,12 @@ func (s *suite) checkRateLimit(ctx context.Context) error {
 // checkDelivery saves on each instance, and expects an event on the other one and a push.
 func (s *suite) checkDelivery(ctx context.Context) error {
 	author, partner := s.couple.members[0], s.couple.members[1]
-	for _, route := range [][2]*instance{{s.first, s.second}, {s.second, s.first}} {
-		socket, err := partner.openSocket(ctx, route[1])
+	for _, route := range [][2]*deployment.Instance{{s.first, s.second}, {s.second, s.first}} {
+		socket, err := partner.OpenSocket(ctx, route[1])
 		if err != nil {
 			return err
 		}
-		err = s.checkEntryDelivery(ctx, author.pinTo(route[0]), partner, socket)
+		err = s.checkEntryDelivery(ctx, author.PinTo(route[0]), partner, socket)
 		if err := errors.Join(err, socket.Close()); err != nil {
 			return err
 		}
@@ -101,9 +102,9 @@ func (s *suite) checkDelivery(ctx context.Context) error {
 	return nil
 }
 
-func (s *suite) checkEntryDelivery(ctx context.Context, author, partner client, socket *websocket.Conn) error {
+func (s *suite) checkEntryDelivery(ctx context.Context, author, partner deployment.Client, socket *websocket.Conn) error {
 	entry := s.couple.buildEntryRequest()
-	if _, err := author.send(ctx, http.MethodPost, "/entries", entry); err != nil {
+	if _, err := author.Send(ctx, http.MethodPost, "/entries", entry); err != nil {
 		return err
 	}
 	s.workload.recordEntry(entry.ID)
@@ -115,9 +116,9 @@ func (s *suite) checkEntryDelivery(ctx context.Context, author, partner client, 
 			return fmt.Errorf("wait for the event of entry %s: %w", entry.ID, err)
 		}
 	}
-	return waitUntil(ctx, "the push arrives", func() bool {
-		return slices.ContainsFunc(s.gateway.Notifications(), func(push localserver.GorushNotification) bool {
-			return push.Tokens[0] == partner.getPushToken() && strings.Contains(push.JSON, entry.ID.String())
+	return deployment.WaitUntil(ctx, "the push arrives", func() bool {
+		return slices.ContainsFunc(s.Gateway.Notifications(), func(push localserver.GorushNotification) bool {
+			return push.Tokens[0] == getPushToken(partner) && strings.Contains(push.JSON, entry.ID.String())
 		})
 	})
 }

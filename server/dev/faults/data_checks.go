@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"evenkeep/server/api"
+	"evenkeep/server/dev/deployment"
 )
 
 const restoredDatabaseName = "evenkeep_restored"
@@ -51,11 +52,11 @@ func (s *suite) checkRestore(ctx context.Context) error {
 		return err
 	}
 	restored := s.addInstance(restoredDatabaseName)
-	if err := startInstances(ctx, restored); err != nil {
+	if err := deployment.StartInstances(ctx, restored); err != nil {
 		return err
 	}
-	member := s.couple.members[0].pinTo(restored)
-	entry, err := call[api.Entry](ctx, member, http.MethodPost, "/entries", s.couple.buildEntryRequest())
+	member := s.couple.members[0].PinTo(restored)
+	entry, err := deployment.Call[api.Entry](ctx, member, http.MethodPost, "/entries", s.couple.buildEntryRequest())
 	if err != nil {
 		return err
 	}
@@ -68,15 +69,15 @@ func (s *suite) checkRestore(ctx context.Context) error {
 
 func (s *suite) checkLogs(context.Context) error {
 	// Every JWT begins with the same encoded header.
-	jwtPrefix := s.couple.members[0].token[:20]
-	for _, server := range s.instances {
-		content, err := os.ReadFile(server.logPath)
+	jwtPrefix := s.couple.members[0].Token[:20]
+	for _, server := range s.Instances {
+		content, err := os.ReadFile(server.LogPath)
 		if err != nil {
 			return err
 		}
-		for _, secret := range []string{emailDomain, password, pushTokenPrefix, jwtPrefix, s.jwtSecret} {
+		for _, secret := range []string{emailDomain, password, pushTokenPrefix, jwtPrefix, s.JWTSecret} {
 			if bytes.Contains(content, []byte(secret)) {
-				return fmt.Errorf("%s contains %q", server.logPath, secret)
+				return fmt.Errorf("%s contains %q", server.LogPath, secret)
 			}
 		}
 	}

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"evenkeep/server/api"
+	"evenkeep/server/dev/deployment"
 )
 
 const (
@@ -20,56 +21,56 @@ const (
 
 // household is two paired users with a push token each.
 type household struct {
-	members    [2]client
+	members    [2]deployment.Client
 	periodID   uuid.UUID
 	choreTypes []api.ChoreType
 }
 
 // signUp and createHousehold accept the refusals that a retry gets after a lost response.
-func signUp(ctx context.Context, instances []*instance) (client, error) {
-	user := client{instances: instances, email: uuid.NewString() + emailDomain}
-	_, err := user.send(ctx, http.MethodPost, "/auth/signup", api.SignUpRequest{Email: user.email, Password: password, DisplayName: "Mia"})
-	if err != nil && !hasErrorCode(err, api.ErrorCodeEmailTaken) {
+func signUp(ctx context.Context, instances []*deployment.Instance) (deployment.Client, error) {
+	user := deployment.Client{Instances: instances, Email: uuid.NewString() + emailDomain}
+	_, err := user.Send(ctx, http.MethodPost, "/auth/signup", api.SignUpRequest{Email: user.Email, Password: password, DisplayName: "Mia"})
+	if err != nil && !deployment.HasErrorCode(err, api.ErrorCodeEmailTaken) {
 		return user, err
 	}
-	session, err := call[api.Session](ctx, user, http.MethodPost, "/auth/signin", api.SignInRequest{Email: user.email, Password: password})
+	session, err := deployment.Call[api.Session](ctx, user, http.MethodPost, "/auth/signin", api.SignInRequest{Email: user.Email, Password: password})
 	if err != nil {
 		return user, err
 	}
-	user.userID, user.token = session.User.ID, session.Token
-	_, err = user.send(ctx, http.MethodPut, "/account/push-token", api.PushTokenRequest{Token: user.getPushToken(), Platform: api.PushPlatformAndroid})
+	user.UserID, user.Token = session.User.ID, session.Token
+	_, err = user.Send(ctx, http.MethodPut, "/account/push-token", api.PushTokenRequest{Token: getPushToken(user), Platform: api.PushPlatformAndroid})
 	return user, err
 }
 
-func (c client) getPushToken() string {
-	return pushTokenPrefix + c.userID.String()
+func getPushToken(c deployment.Client) string {
+	return pushTokenPrefix + c.UserID.String()
 }
 
-func createHousehold(ctx context.Context, instances []*instance) (created household, err error) {
+func createHousehold(ctx context.Context, instances []*deployment.Instance) (created household, err error) {
 	for index := range created.members {
 		if created.members[index], err = signUp(ctx, instances); err != nil {
 			return created, err
 		}
 	}
 	inviter, joiner := created.members[0], created.members[1]
-	_, err = inviter.send(ctx, http.MethodPost, "/households", api.CreateHouseholdRequest{Currency: "JPY", TimeZone: "Asia/Tokyo"})
-	if err != nil && !hasErrorCode(err, api.ErrorCodeAlreadyInHousehold) {
+	_, err = inviter.Send(ctx, http.MethodPost, "/households", api.CreateHouseholdRequest{Currency: "JPY", TimeZone: "Asia/Tokyo"})
+	if err != nil && !deployment.HasErrorCode(err, api.ErrorCodeAlreadyInHousehold) {
 		return created, err
 	}
-	account, err := call[api.Account](ctx, inviter, http.MethodGet, "/account", nil)
+	account, err := deployment.Call[api.Account](ctx, inviter, http.MethodGet, "/account", nil)
 	if err != nil {
 		return created, err
 	}
-	_, err = joiner.send(ctx, http.MethodPost, "/households/join", api.JoinHouseholdRequest{InviteCode: *account.Household.InviteCode})
-	if err != nil && !hasErrorCode(err, api.ErrorCodeAlreadyInHousehold, api.ErrorCodeInviteNotFound) {
+	_, err = joiner.Send(ctx, http.MethodPost, "/households/join", api.JoinHouseholdRequest{InviteCode: *account.Household.InviteCode})
+	if err != nil && !deployment.HasErrorCode(err, api.ErrorCodeAlreadyInHousehold, api.ErrorCodeInviteNotFound) {
 		return created, err
 	}
 
-	home, err := call[api.Home](ctx, joiner, http.MethodGet, "/home", nil)
+	home, err := deployment.Call[api.Home](ctx, joiner, http.MethodGet, "/home", nil)
 	if err != nil {
 		return created, err
 	}
-	choreTypes, err := call[api.ChoreTypeList](ctx, joiner, http.MethodGet, "/chore-types", nil)
+	choreTypes, err := deployment.Call[api.ChoreTypeList](ctx, joiner, http.MethodGet, "/chore-types", nil)
 	created.periodID, created.choreTypes = home.Period.ID, choreTypes.Items
 	return created, err
 }
@@ -87,18 +88,18 @@ func (h household) buildEntryRequest() api.EntryRequest {
 }
 
 // settle confirms the first period, and looks at the figures again whenever they were stale.
-func (h household) settle(ctx context.Context, member client) (api.Settlement, error) {
+func (h household) settle(ctx context.Context, member deployment.Client) (api.Settlement, error) {
 	path := fmt.Sprintf("/periods/%s/", h.periodID)
 	for {
-		preview, err := call[api.SettlementPreview](ctx, member, http.MethodGet, path+"preview", nil)
+		preview, err := deployment.Call[api.SettlementPreview](ctx, member, http.MethodGet, path+"preview", nil)
 		if err != nil {
 			return api.Settlement{}, err
 		}
-		settlement, err := call[api.Settlement](ctx, member, http.MethodPost, path+"settle", api.SettleRequest{
+		settlement, err := deployment.Call[api.Settlement](ctx, member, http.MethodPost, path+"settle", api.SettleRequest{
 			Total: 200_000, In1: 300_000, In2: 200_000,
 			Hw1: preview.Hw1, Hw2: preview.Hw2, Pay1: preview.Pay1, Pay2: preview.Pay2,
 		})
-		if !hasErrorCode(err, api.ErrorCodeSettlementStale) {
+		if !deployment.HasErrorCode(err, api.ErrorCodeSettlementStale) {
 			return settlement, err
 		}
 	}

@@ -47,9 +47,8 @@ func runFaults(ctx context.Context, isShort bool) error {
 }
 
 func runSteps(ctx context.Context, directory string, isShort bool) error {
-	deployment := &deployment{directory: directory}
-	defer deployment.stop()
-	s := &suite{deployment: deployment, workload: newWorkload(), faultDuration: 12 * time.Second, judgesLatency: !isShort}
+	s := &suite{workload: newWorkload(), faultDuration: 12 * time.Second, judgesLatency: !isShort}
+	defer s.stopServices()
 	defer s.workload.abort()
 	roundCount := 2
 	if isShort {
@@ -57,7 +56,7 @@ func runSteps(ctx context.Context, directory string, isShort bool) error {
 	}
 
 	steps := []step{
-		{"build the server and start its services", deployment.startServices},
+		{"build the server and start its services", func(ctx context.Context) error { return s.startServices(ctx, directory) }},
 		{"two instances migrate an empty database together", s.startInstancesTogether},
 		{"a mailed code resets the password", s.checkPasswordReset},
 		{"a photo is stored, fetched and removed", s.checkPhoto},

@@ -12,6 +12,8 @@ import (
 	"syscall"
 
 	"github.com/jackc/pgx/v5"
+
+	"evenkeep/server/dev/deployment"
 )
 
 const (
@@ -22,7 +24,7 @@ const (
 
 // postgresCluster is a private PostgreSQL server.
 type postgresCluster struct {
-	server          *process
+	server          *deployment.Process
 	binaryDirectory string
 	port            int
 }
@@ -38,14 +40,14 @@ func createPostgresCluster(ctx context.Context, directory string) (*postgresClus
 		return nil, fmt.Errorf("create PostgreSQL data directory: %w", err)
 	}
 
-	cluster := &postgresCluster{binaryDirectory: binaryDirectory, port: findFreePort()}
-	cluster.server = &process{
-		arguments: []string{
+	cluster := &postgresCluster{binaryDirectory: binaryDirectory, port: deployment.FindFreePort()}
+	cluster.server = &deployment.Process{
+		Arguments: []string{
 			filepath.Join(binaryDirectory, "postgres"), "-D", dataDirectory,
 			"-h", "127.0.0.1", "-p", strconv.Itoa(cluster.port), "-c", "unix_socket_directories=",
 		},
-		credential: credential,
-		logPath:    filepath.Join(directory, "postgres.log"),
+		Credential: credential,
+		LogPath:    filepath.Join(directory, "postgres.log"),
 	}
 	return cluster, cluster.runTool(ctx, "initdb", "-D", dataDirectory, "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-sync")
 }
@@ -86,10 +88,10 @@ func (c *postgresCluster) getURL(databaseName string) string {
 
 // start returns once the server accepts connections.
 func (c *postgresCluster) start(ctx context.Context) error {
-	if err := c.server.start(ctx); err != nil {
+	if err := c.server.Start(ctx); err != nil {
 		return err
 	}
-	return waitUntil(ctx, "PostgreSQL accepts connections", func() bool {
+	return deployment.WaitUntil(ctx, "PostgreSQL accepts connections", func() bool {
 		connection, err := pgx.Connect(ctx, c.getURL("postgres"))
 		return err == nil && connection.Close(ctx) == nil
 	})
@@ -103,7 +105,7 @@ func (c *postgresCluster) createDatabase(ctx context.Context, name string) error
 
 // copyDatabase uses the commands that docs/deployment.md gives for a backup and its restore.
 func (c *postgresCluster) copyDatabase(ctx context.Context, sourceName, targetName string) error {
-	dumpPath := filepath.Join(filepath.Dir(c.server.logPath), "postgres", "evenkeep.dump")
+	dumpPath := filepath.Join(filepath.Dir(c.server.LogPath), "postgres", "evenkeep.dump")
 	if err := c.runTool(ctx, "pg_dump", "--format=custom", "--file", dumpPath, c.getURL(sourceName)); err != nil {
 		return err
 	}
@@ -114,10 +116,10 @@ func (c *postgresCluster) copyDatabase(ctx context.Context, sourceName, targetNa
 }
 
 func (c *postgresCluster) runTool(ctx context.Context, name string, arguments ...string) error {
-	tool := process{
-		arguments:  append([]string{filepath.Join(c.binaryDirectory, name)}, arguments...),
-		credential: c.server.credential,
-		logPath:    c.server.logPath,
+	tool := deployment.Process{
+		Arguments:  append([]string{filepath.Join(c.binaryDirectory, name)}, arguments...),
+		Credential: c.server.Credential,
+		LogPath:    c.server.LogPath,
 	}
-	return tool.run(ctx)
+	return tool.Run(ctx)
 }

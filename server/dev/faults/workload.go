@@ -14,6 +14,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"evenkeep/server/api"
+	"evenkeep/server/dev/deployment"
 )
 
 const (
@@ -40,7 +41,7 @@ func newWorkload() *workload {
 	return &workload{cancel: func() {}, settlementIDs: map[uuid.UUID]bool{}}
 }
 
-func (w *workload) start(ctx context.Context, instances []*instance) {
+func (w *workload) start(ctx context.Context, instances []*deployment.Instance) {
 	ctx, w.cancel = context.WithCancel(ctx)
 	for range workerCount {
 		w.group.Go(func() (err error) {
@@ -67,7 +68,7 @@ func (w *workload) abort() {
 }
 
 // runHousehold has both members log chores, and confirm the same period part of the way through.
-func (w *workload) runHousehold(ctx context.Context, instances []*instance) error {
+func (w *workload) runHousehold(ctx context.Context, instances []*deployment.Instance) error {
 	couple, err := createHousehold(ctx, instances)
 	if err != nil {
 		return err
@@ -77,7 +78,7 @@ func (w *workload) runHousehold(ctx context.Context, instances []*instance) erro
 		members.Go(func() (err error) {
 			settleIndex := rand.IntN(entriesPerMember)
 			for index := 0; index < entriesPerMember && err == nil; index++ {
-				err = errors.Join(w.logChore(ctx, couple, member), sleep(ctx, rand.N(maxThinkTime)))
+				err = errors.Join(w.logChore(ctx, couple, member), deployment.Sleep(ctx, rand.N(maxThinkTime)))
 				if err == nil && index == settleIndex {
 					err = w.settle(ctx, couple, member)
 				}
@@ -88,12 +89,12 @@ func (w *workload) runHousehold(ctx context.Context, instances []*instance) erro
 	return members.Wait()
 }
 
-func (w *workload) logChore(ctx context.Context, couple household, member client) error {
+func (w *workload) logChore(ctx context.Context, couple household, member deployment.Client) error {
 	request := couple.buildEntryRequest()
 	startedAt := time.Now()
-	_, err := member.send(ctx, http.MethodPost, "/entries", request)
+	_, err := member.Send(ctx, http.MethodPost, "/entries", request)
 	// The partner's settlement won the race, so the entry must not be stored.
-	if hasErrorCode(err, api.ErrorCodePeriodClosed) {
+	if deployment.HasErrorCode(err, api.ErrorCodePeriodClosed) {
 		return nil
 	}
 	if err != nil {
@@ -112,7 +113,7 @@ func (w *workload) recordEntry(entryID uuid.UUID) {
 	w.entryIDs = append(w.entryIDs, entryID)
 }
 
-func (w *workload) settle(ctx context.Context, couple household, member client) error {
+func (w *workload) settle(ctx context.Context, couple household, member deployment.Client) error {
 	settlement, err := couple.settle(ctx, member)
 	if err != nil {
 		return err
@@ -130,10 +131,10 @@ func (w *workload) observe(ctx context.Context, duration time.Duration) (time.Du
 	firstIndex, expectedSettlementCount := len(w.latencies), len(w.settlementIDs)+2*workerCount
 	w.mutex.Unlock()
 
-	if err := sleep(ctx, duration); err != nil {
+	if err := deployment.Sleep(ctx, duration); err != nil {
 		return 0, err
 	}
-	err := waitUntil(ctx, "clients log and settle", func() bool {
+	err := deployment.WaitUntil(ctx, "clients log and settle", func() bool {
 		w.mutex.Lock()
 		defer w.mutex.Unlock()
 		return w.failure != nil || len(w.settlementIDs) >= expectedSettlementCount

@@ -1,4 +1,4 @@
-package main
+package localdb
 
 import (
 	"crypto/rand"
@@ -10,17 +10,16 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"evenkeep/server/internal/apitest"
-	"evenkeep/server/internal/config"
 	"evenkeep/server/internal/database"
 )
 
-func TestPrepareDatabaseCreatesAndMigratesAMissingDatabase(t *testing.T) {
+func TestPrepareCreatesAndMigratesAMissingDatabase(t *testing.T) {
 	server, err := pgx.ParseConfig(apitest.GetServerURL())
 	require.NoError(t, err)
 	urlPrefix := fmt.Sprintf("host='%s' port=%d user='%s' password='%s' dbname=", server.Host, server.Port, server.User, server.Password)
 	name := "evenkeep_test_" + rand.Text()
 
-	db, err := prepareDatabase(t.Context(), config.Config{DatabaseURL: urlPrefix + name, DatabaseMaxConnections: 2})
+	db, err := Prepare(t.Context(), urlPrefix+name, 2)
 
 	require.NoError(t, err)
 	assert.True(t, db.Migrator().HasTable("users"))

@@ -1,4 +1,5 @@
-package main
+// Package localdb prepares the database of a development tool.
+package localdb
 
 import (
 	"context"
@@ -10,18 +11,17 @@ import (
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
-	"evenkeep/server/internal/config"
 	"evenkeep/server/internal/database"
 )
 
-// prepareDatabase opens and migrates the configured database, after creating it if it is missing.
-func prepareDatabase(ctx context.Context, serverConfig config.Config) (*gorm.DB, error) {
-	db, err := database.Open(ctx, serverConfig.DatabaseURL, serverConfig.DatabaseMaxConnections)
+// Prepare opens and migrates the database at url, after creating it if it is missing.
+func Prepare(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, error) {
+	db, err := database.Open(ctx, url, maxConnectionCount)
 	if serverError, ok := errors.AsType[*pgconn.PgError](err); ok && serverError.Code == pgerrcode.InvalidCatalogName {
-		if err := createDatabase(ctx, serverConfig.DatabaseURL); err != nil {
+		if err := createDatabase(ctx, url); err != nil {
 			return nil, fmt.Errorf("create the database that DATABASE_URL names: %w", err)
 		}
-		db, err = database.Open(ctx, serverConfig.DatabaseURL, serverConfig.DatabaseMaxConnections)
+		db, err = database.Open(ctx, url, maxConnectionCount)
 	}
 	if err != nil {
 		return nil, fmt.Errorf("start PostgreSQL, or set DATABASE_URL=postgres://user:password@host:5432/evenkeep_dev: %w", err)

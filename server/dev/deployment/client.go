@@ -1,4 +1,4 @@
-package main
+package deployment
 
 import (
 	"bytes"
@@ -21,12 +21,12 @@ import (
 // httpClient has the app's timeout.
 var httpClient = &http.Client{Timeout: 15 * time.Second, Transport: &http.Transport{MaxIdleConnsPerHost: 32}}
 
-// client is one user's phone behind a load balancer that picks any of instances.
-type client struct {
-	instances []*instance
-	userID    uuid.UUID
-	email     string
-	token     string
+// Client is one user's phone behind a load balancer that picks any of Instances.
+type Client struct {
+	Instances []*Instance
+	UserID    uuid.UUID
+	Email     string
+	Token     string
 }
 
 // responseError is a response with an error status.
@@ -39,33 +39,34 @@ func (e *responseError) Error() string {
 	return fmt.Sprintf("status %d, %s: %s", e.status, e.body.Code, e.body.Message)
 }
 
-func hasErrorCode(err error, codes ...api.ErrorCode) bool {
+// HasErrorCode reports whether err is a response with one of codes.
+func HasErrorCode(err error, codes ...api.ErrorCode) bool {
 	refusal, ok := errors.AsType[*responseError](err)
 	return ok && slices.Contains(codes, refusal.body.Code)
 }
 
-// pinTo returns the same session on one instance only.
-func (c client) pinTo(server *instance) client {
-	c.instances = []*instance{server}
+// PinTo returns the same session on one instance only.
+func (c Client) PinTo(server *Instance) Client {
+	c.Instances = []*Instance{server}
 	return c
 }
 
-// call is send with a decoded response.
-func call[Response any](ctx context.Context, c client, method, path string, body any) (Response, error) {
+// Call is Send with a decoded response.
+func Call[Response any](ctx context.Context, c Client, method, path string, body any) (Response, error) {
 	var response Response
-	content, err := c.send(ctx, method, path, body)
+	content, err := c.Send(ctx, method, path, body)
 	if err == nil {
 		err = json.Unmarshal(content, &response)
 	}
 	return response, err
 }
 
-// send repeats a request after a network error or a 503. A 500 is returned: no fault may cause one.
-func (c client) send(ctx context.Context, method, path string, body any) (content []byte, err error) {
-	waitErr := waitUntil(ctx, "the request is answered", func() bool {
-		content, err = c.sendOnce(ctx, c.instances[rand.IntN(len(c.instances))], method, path, body)
+// Send repeats a request after a network error or a 503. A 500 is returned: no fault may cause one.
+func (c Client) Send(ctx context.Context, method, path string, body any) (content []byte, err error) {
+	waitErr := WaitUntil(ctx, "the request is answered", func() bool {
+		content, err = c.SendOnce(ctx, c.Instances[rand.IntN(len(c.Instances))], method, path, body)
 		_, hasResponse := errors.AsType[*responseError](err)
-		return err == nil || (hasResponse && !hasErrorCode(err, api.ErrorCodeUnavailable))
+		return err == nil || (hasResponse && !HasErrorCode(err, api.ErrorCodeUnavailable))
 	})
 	if err != nil {
 		return nil, fmt.Errorf("%s %s: %w", method, path, errors.Join(waitErr, err))
@@ -73,13 +74,13 @@ func (c client) send(ctx context.Context, method, path string, body any) (conten
 	return content, nil
 }
 
-// sendOnce sends body as it is if it is a []byte, and otherwise as JSON.
-func (c client) sendOnce(ctx context.Context, server *instance, method, path string, body any) ([]byte, error) {
+// SendOnce sends body as it is if it is a []byte, and otherwise as JSON.
+func (c Client) SendOnce(ctx context.Context, server *Instance, method, path string, body any) ([]byte, error) {
 	reader, err := encodeBody(body)
 	if err != nil {
 		return nil, err
 	}
-	request, err := http.NewRequestWithContext(ctx, method, "http://"+server.address+path, reader)
+	request, err := http.NewRequestWithContext(ctx, method, "http://"+server.Address+path, reader)
 	if err != nil {
 		return nil, err
 	}
@@ -110,21 +111,21 @@ func encodeBody(body any) (io.Reader, error) {
 	}
 }
 
-func (c client) buildHeader() http.Header {
-	return http.Header{"Authorization": {"Bearer " + c.token}}
+func (c Client) buildHeader() http.Header {
+	return http.Header{"Authorization": {"Bearer " + c.Token}}
 }
 
-// openSocket returns a socket whose reads fail after waitTimeout.
-func (c client) openSocket(ctx context.Context, server *instance) (*websocket.Conn, error) {
-	socket, response, err := new(websocket.Dialer).DialContext(ctx, "ws://"+server.address+"/events", c.buildHeader())
+// OpenSocket returns a socket whose reads fail after WaitTimeout.
+func (c Client) OpenSocket(ctx context.Context, server *Instance) (*websocket.Conn, error) {
+	socket, response, err := new(websocket.Dialer).DialContext(ctx, "ws://"+server.Address+"/events", c.buildHeader())
 	if err != nil {
 		return nil, fmt.Errorf("open socket: %w", err)
 	}
-	return socket, errors.Join(response.Body.Close(), socket.SetReadDeadline(time.Now().Add(waitTimeout)))
+	return socket, errors.Join(response.Body.Close(), socket.SetReadDeadline(time.Now().Add(WaitTimeout)))
 }
 
-// waitForEvent skips events of other types.
-func waitForEvent(socket *websocket.Conn, eventType api.EventType) error {
+// WaitForEvent skips events of other types.
+func WaitForEvent(socket *websocket.Conn, eventType api.EventType) error {
 	for event := (api.Event{}); event.Type != eventType; {
 		if err := socket.ReadJSON(&event); err != nil {
 			return fmt.Errorf("wait for event %s: %w", eventType, err)
@@ -133,8 +134,8 @@ func waitForEvent(socket *websocket.Conn, eventType api.EventType) error {
 	return nil
 }
 
-// waitForClose skips events until the server closes the socket.
-func waitForClose(socket *websocket.Conn, expectedCode int) (err error) {
+// WaitForClose skips events until the server closes the socket.
+func WaitForClose(socket *websocket.Conn, expectedCode int) (err error) {
 	for err == nil {
 		_, _, err = socket.NextReader()
 	}
