@@ -54,8 +54,8 @@ func (s *Service) ReorderChoreTypes(ctx context.Context, scope membership.Scope,
 				SELECT id, row_number() OVER (ORDER BY array_position(?::uuid[], id) NULLS LAST, sort_order, id) - 1 AS sort_order
 				FROM chore_types WHERE household_id = ? AND state <> 'deleted'
 			) ordered
-			WHERE chore_types.id = ordered.id AND chore_types.sort_order <> ordered.sort_order`,
-			model.IDArray(ids), scope.Household.ID).Error
+			WHERE household_id = ? AND chore_types.id = ordered.id AND chore_types.sort_order <> ordered.sort_order`,
+			model.IDArray(ids), scope.Household.ID, scope.Household.ID).Error
 		if err != nil {
 			return fmt.Errorf("reorder chore types of household %s: %w", scope.Household.ID, err)
 		}

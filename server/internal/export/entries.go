@@ -39,8 +39,8 @@ func (s *Service) WriteEntries(ctx context.Context, scope membership.Scope, loca
 	}
 	return writeFile(output, cells.labels.entryHeader, func(page paging.Request) ([][]string, *string, error) {
 		query := s.db.WithContext(ctx).Table("entries").
-			Select("entries.id, user_id, done_at, name AS chore_name, quantity, value_snapshot, display_start, display_end").
-			Joins("JOIN chore_types ON chore_types.id = entries.chore_type_id").
+			Select(`entries.id, user_id, done_at, quantity, value_snapshot, display_start, display_end,
+				(SELECT name FROM chore_types WHERE id = chore_type_id) AS chore_name`).
 			Joins("JOIN periods ON periods.id = entries.period_id").
 			Where("entries.household_id = ? AND NOT deleted", scope.Household.ID)
 		entries, nextCursor, err := paging.FindPage(query, newestEntryFirst, page)

@@ -29,7 +29,7 @@ func (s *Service) GetEarningsGraph(
 	db := s.db.WithContext(ctx)
 
 	var totals []model.DailyTotal
-	err := whereCurrentMember(db, scope, "daily_totals").
+	err := whereCurrentMember(db.Model(&model.DailyTotal{}), scope).
 		Select("user_id", "local_date", "amount").
 		Find(&totals, "local_date BETWEEN ? AND ?", graph.Start, graph.End).Error
 	if err != nil {
@@ -39,7 +39,7 @@ func (s *Service) GetEarningsGraph(
 		graph.Buckets = append(graph.Buckets, sumBucket(scope, totals, start, boundaries[index+1].AddDays(-1)))
 	}
 
-	earlierTotals := whereCurrentMember(db, scope, "daily_totals").Where("local_date < ?", graph.Start)
+	earlierTotals := whereCurrentMember(db.Model(&model.DailyTotal{}), scope).Where("local_date < ?", graph.Start)
 	if err := db.Raw("SELECT EXISTS (?)", earlierTotals).Scan(&graph.HasEarlierPage).Error; err != nil {
 		return api.EarningsGraph{}, fmt.Errorf("find earnings before %s: %w", graph.Start, err)
 	}

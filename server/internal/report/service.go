@@ -22,10 +22,10 @@ func NewService(db *gorm.DB, clock clock.Clock) *Service {
 }
 
 // whereCurrentMember limits a query on totals to the household's current members.
-func whereCurrentMember(db *gorm.DB, scope membership.Scope, table string) *gorm.DB {
+func whereCurrentMember(query *gorm.DB, scope membership.Scope) *gorm.DB {
 	var userIDs []uuid.UUID
 	for _, member := range scope.Members() {
 		userIDs = append(userIDs, member.UserID)
 	}
-	return db.Table(table).Where(table+".household_id = ? AND user_id IN ?", scope.Household.ID, userIDs)
+	return query.Where("household_id = ? AND user_id IN ?", scope.Household.ID, userIDs)
 }
