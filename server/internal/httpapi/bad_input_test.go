@@ -29,8 +29,7 @@ var malformedBodies = map[string]string{
 	"deeply nested":   strings.Repeat("[", 30_000) + strings.Repeat("]", 30_000),
 }
 
-// badInputTest sends requests for a household that has one of every resource. When the test ends,
-// it checks that none of them stored or announced anything.
+// badInputTest sends requests for a household that has one of every resource.
 type badInputTest struct {
 	server    *apitest.Server
 	household privateHousehold
@@ -72,7 +71,7 @@ func TestEveryBodyFieldRefusesEveryKindOfBadValue(t *testing.T) {
 		if validBody == nil {
 			continue
 		}
-		for _, invalid := range listInvalidValues(route.operation.RequestBody.Value.Content["application/json"].Schema.Value, validBody) {
+		for _, invalid := range listInvalidValues(route.getJSONSchema(), validBody) {
 			body, err := json.Marshal(invalid.value)
 			require.NoError(t, err)
 			field := strings.Join(invalid.path, ".")
@@ -156,7 +155,7 @@ func TestEveryFieldAcceptsItsLimitsWithoutAServerError(t *testing.T) {
 	server := apitest.NewServer(t)
 
 	for _, route := range listRoutes(t) {
-		if route.operation.RequestBody == nil || route.operation.RequestBody.Value.Content["application/json"] == nil {
+		if route.getJSONSchema() == nil {
 			continue
 		}
 		mia, _ := server.CreatePairedHousehold()
@@ -164,21 +163,8 @@ func TestEveryFieldAcceptsItsLimitsWithoutAServerError(t *testing.T) {
 		idsByKind := map[string]uuid.UUID{"choreType": entry.ChoreTypeID, "entry": entry.ID, "period": entry.PeriodID, "user": mia.UserID}
 		path, body := route.build(server.Clock.Now(), func(field string) uuid.UUID { return idsByKind[resourceKindsByField[field]] })
 
-		response := mia.Send(route.method, path, raiseToLimits(route.operation.RequestBody.Value.Content["application/json"].Schema.Value, body))
+		response := mia.Send(route.method, path, raiseToLimits(route.getJSONSchema(), body))
 
 		assert.Less(t, response.Status, http.StatusInternalServerError, "%s %s", route.method, route.path)
 	}
-}
-
-func listRoutes(t *testing.T) []contractRoute {
-	t.Helper()
-	document, err := api.LoadDocument()
-	require.NoError(t, err)
-	var routes []contractRoute
-	for _, path := range document.Paths.InMatchingOrder() {
-		for method, operation := range document.Paths.Value(path).Operations() {
-			routes = append(routes, contractRoute{method, path, operation})
-		}
-	}
-	return routes
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -22,19 +23,30 @@ type contractRoute struct {
 	operation    *openapi3.Operation
 }
 
-func listAuthenticatedRoutes(t *testing.T) []contractRoute {
+func listRoutes(t *testing.T) []contractRoute {
 	t.Helper()
 	document, err := api.LoadDocument()
 	require.NoError(t, err)
 	var routes []contractRoute
 	for _, path := range document.Paths.InMatchingOrder() {
 		for method, operation := range document.Paths.Value(path).Operations() {
-			if operation.Security == nil {
-				routes = append(routes, contractRoute{method, path, operation})
-			}
+			routes = append(routes, contractRoute{method, path, operation})
 		}
 	}
 	return routes
+}
+
+func listAuthenticatedRoutes(t *testing.T) []contractRoute {
+	t.Helper()
+	return slices.DeleteFunc(listRoutes(t), func(route contractRoute) bool { return route.operation.Security != nil })
+}
+
+// getJSONSchema returns the schema of the request's body, or nil if the route takes no JSON.
+func (r contractRoute) getJSONSchema() *openapi3.Schema {
+	if r.operation.RequestBody == nil || r.operation.RequestBody.Value.Content["application/json"] == nil {
+		return nil
+	}
+	return r.operation.RequestBody.Value.Content["application/json"].Schema.Value
 }
 
 func (r contractRoute) hasPathID() bool {
@@ -54,8 +66,8 @@ func (r contractRoute) build(now time.Time, getID func(field string) uuid.UUID) 
 			query.Set(parameter.Name, fmt.Sprint(buildValue(parameter.Name, schema, now, getID)))
 		}
 	}
-	if r.operation.RequestBody != nil && r.operation.RequestBody.Value.Content["application/json"] != nil {
-		body = buildValue("", r.operation.RequestBody.Value.Content["application/json"].Schema.Value, now, func(field string) uuid.UUID {
+	if schema := r.getJSONSchema(); schema != nil {
+		body = buildValue("", schema, now, func(field string) uuid.UUID {
 			if field == "id" && r.hasPathID() {
 				return pathID
 			}
