@@ -5,6 +5,8 @@ const expectedMessagePatterns = [
   /^Failed to load resource: the server responded with a status of 4\d\d/,
   /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED)/,
   /^WebSocket connection to .* failed/,
+  // The tests turn Reduce Motion on, which a development bundle from Metro points out.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Appends the console errors, warnings and uncaught exceptions of `context` to `problems`. */
