@@ -91,6 +91,50 @@ describe('a 401 with three queued entries', () => {
   });
 });
 
+describe('sign-out', () => {
+async function signOutUser({ user, navigate }: TestApp) {
+await navigate('Settings');
+await user.press(screen.getByRole('button', { name: 'Sign out' }));
+await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+await advanceTime(1_000);
+}
+
+async function listUserKeys() {
+return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(MIA_ID));
+}
+
+it("removes the user's data, files and push token from the phone", async () => {
+const app = await renderApp();
+await advanceTime(1_000);
+
+await signOutUser(app);
+
+expect(app.device.storedSession).toBeNull();
+expect(await listUserKeys()).toEqual([]);
+expect(app.services.removeCachedFiles).toHaveBeenCalled();
+expect(app.services.notifications.unregister).toHaveBeenCalled();
+});
+
+it('drops a cache write that was still throttled when the session ended', async () => {
+const app = await renderApp();
+app.api.refuse('GET /account', 401, 'unauthorized');
+
+await app.emitEvent({ type: 'resync' });
+await advanceTime(1_000);
+
+expect(await listUserKeys()).not.toContain(`evenkeep.cache.${MIA_ID}`);
+});
+
+it("takes the user's toast off the screen", async () => {
+const app = await renderApp();
+await app.emitEvent({ type: 'entry_created', actorId: KEN_ID, choreName: 'Dishes' });
+
+await signOutUser(app);
+
+expect(screen.queryByText('Ken logged Dishes.')).toBeNull();
+});
+});
+
 describe('session', () => {
   it('renews a token that is over a day old on return to the foreground', async () => {
     const app = await renderApp();
@@ -100,19 +144,6 @@ describe('session', () => {
     await app.setForeground(true);
 
     expect(app.api.getRequests('POST /auth/refresh')).toHaveLength(1);
-  });
-
-  it("removes the user's data and push token from the phone on sign-out", async () => {
-    const app = await renderApp({ route: 'Settings' });
-    await advanceTime(1_000);
-
-    await app.user.press(screen.getByRole('button', { name: 'Sign out' }));
-    await app.user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-    await advanceTime(1_000);
-
-    expect(app.device.storedSession).toBeNull();
-    expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes(MIA_ID))).toEqual([]);
-    expect(app.services.notifications.unregister).toHaveBeenCalled();
   });
 
   it('tells the server the language on screen', async () => {

@@ -52,9 +52,10 @@ export function App({ services }: { services: Services }): ReactNode {
             <ThemeProvider>
               <ErrorBoundary FallbackComponent={ErrorFallback}>
                 <ServicesContext value={services}>
-                  <ToastProvider>
-                    <SessionProvider>{areFontsReady && <AppContent />}</SessionProvider>
-                  </ToastProvider>
+                  <SessionProvider>
+{/* Inside the session, so that no toast or its action outlives its user. */}
+<ToastProvider>{areFontsReady && <AppContent />}</ToastProvider>
+</SessionProvider>
                 </ServicesContext>
               </ErrorBoundary>
             </ThemeProvider>

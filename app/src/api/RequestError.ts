@@ -7,10 +7,13 @@ import { ErrorCode } from './generated/api.schemas';
 export type RequestErrorCode = ErrorCode | 'offline' | 'network' | 'timeout';
 
 const errorBodySchema = z.object({
-  code: z.enum(ErrorCode),
+  code: z.string(),
   message: z.string(),
   field: z.string().optional(),
 });
+
+/** The statuses with which the API refuses a request's content. */
+const refusalStatuses = [400, 409];
 
 const transientCodes: readonly RequestErrorCode[] = [
   'offline',
@@ -45,6 +48,13 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): erro
   return error instanceof RequestError && codes.includes(error.code);
 }
 
+/** Chooses a code for a response that has none, or one that this version does not know. */
+function getFallbackCode(status: number, hasErrorBody: boolean): ErrorCode {
+if (status === 401) return 'unauthorized';
+// A newer server's refusal must be final, or its write would block the outbox forever.
+return hasErrorBody && refusalStatuses.includes(status) ? 'validation_failed' : 'unavailable';
+}
+
 /**
  * Maps an axios failure to a `RequestError`. A response outside the API's error format comes
  * from a proxy or a captive portal, so it counts as transient and never as a refusal.
@@ -58,9 +68,6 @@ export function convertToRequestError(error: unknown): RequestError {
     return new RequestError(isTimeout ? 'timeout' : 'network', error.message);
   }
   const { data: body } = errorBodySchema.safeParse(error.response.data);
-  if (body) {
-    return new RequestError(body.code, body.message, body.field);
-  }
-  const code = error.response.status === 401 ? 'unauthorized' : 'unavailable';
-  return new RequestError(code, error.message);
+  const code = Object.values(ErrorCode).find((knownCode) => knownCode === body?.code) ?? getFallbackCode(error.response.status, body !== undefined);
+return new RequestError(code, body?.message ?? error.message, body?.field);
 }

@@ -11,7 +11,7 @@ export interface ApiConfig {
 }
 
 /** The bearer token of requests, and the reaction to its refusal. */
-export interface Credentials {
+interface Credentials {
   token: string;
   onUnauthorized: () => void;
 }

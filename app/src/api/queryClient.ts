@@ -1,6 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { QueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from './RequestError';
 
@@ -25,20 +23,4 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-}
-
-/** Reports connectivity and foreground changes to React Query, until the result is called. */
-export function subscribeToDeviceState(): () => void {
-  // By default NetInfo polls a third party's server to test reachability.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) =>
-    onlineManager.setOnline(isConnected !== false),
-  );
-  const appStateSubscription = AppState.addEventListener('change', (status) =>
-    focusManager.setFocused(status !== 'background'),
-  );
-  return () => {
-    unsubscribeFromNetwork();
-    appStateSubscription.remove();
-  };
 }

@@ -7,10 +7,10 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
+import { settleEditsSchema } from '@/lib/settleDraft';
 import { createSnapshotSchema } from '@/outbox/graphCache';
 
 import { GraphInterval } from './generated/api.schemas';
-import { settleEditsSchema } from '@/lib/settleDraft';
 
 import * as responses from './generated/api.zod';
 import { getQueryPath } from './invalidation';
@@ -119,13 +119,20 @@ function deserializeCache(text: string): PersistedClient {
   };
 }
 
-export type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
+type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
-/** Creates the options that keep one user's cache in AsyncStorage. */
-export function createPersistOptions(userId: string): PersistOptions {
+/**
+ * Creates the options that keep one user's cache in AsyncStorage. Nothing is written once `signal`
+ * aborts: the persister's throttled last write would otherwise follow the cache's removal.
+ */
+export function createPersistOptions(userId: string, signal?: AbortSignal): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
+      storage: {
+getItem: (key) => AsyncStorage.getItem(key),
+setItem: (key, value) => (signal?.aborted ? undefined : AsyncStorage.setItem(key, value)),
+removeItem: (key) => AsyncStorage.removeItem(key),
+},
       key: `evenkeep.cache.${userId}`,
       throttleTime: 500,
       serialize: serializeCache,

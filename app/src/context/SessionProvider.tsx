@@ -8,7 +8,8 @@ import {
   type ReactNode,
 } from 'react';
 
-import { createQueryClient, subscribeToDeviceState } from '@/api/queryClient';
+import { subscribeToDeviceState } from '@/api/deviceState';
+import { createQueryClient } from '@/api/queryClient';
 
 import { OutboxContext } from './OutboxContext';
 import { useServices } from './ServicesContext';

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { removeChoreType, saveChoreType } from '@/api/generated/api';
 import { buildFields, dishes, laundry, OutboxHarness } from '@/testing/outboxHarness';
 
-import { buildId, createMemoryApi, MIA_ID, START_TIME } from '../../dev/memory-api';
+import { buildEntry, buildId, createMemoryApi, MIA_ID, START_TIME } from '../../dev/memory-api';
 import { buildDeleteWrite, buildEditWrite, convertToEntryChore } from './entryWrites';
 
 const hourMs = 3_600_000;
@@ -222,5 +222,39 @@ describe('edits', () => {
     await reconnect();
 
     expect(harness.listServerEntries()).toMatchObject([{ quantity: 2, doneAt: START_TIME }]);
+  });
+});
+
+describe('a newer server', () => {
+  it('does not block the queue with a refusal code that the app does not know', async () => {
+    harness.api.refuse('POST /entries', 409, 'added_in_a_later_version', { times: 1 });
+    harness.api.setOffline(true);
+    await harness.logEntry();
+    const { id } = await harness.logEntry();
+
+    await reconnect();
+
+    expect(harness.listServerEntries()).toMatchObject([{ id }]);
+  });
+
+  it('keeps a queued write with an icon that the app does not know across a restart', async () => {
+    harness.api.setOffline(true);
+    const { id } = await harness.logEntry({ choreIcon: 'added-in-a-later-version' });
+
+    await harness.restart();
+    await reconnect();
+
+    expect(harness.listServerEntries()).toMatchObject([{ id }]);
+  });
+
+  it('has a write acknowledged by an entry with an icon that the app does not know', async () => {
+    harness.api.override('POST /entries', ({ body }) =>
+      buildEntry({ ...body, choreIcon: 'added-in-a-later-version' }),
+    );
+    await harness.logEntry();
+
+    await harness.outbox.flush();
+
+    expect(harness.outbox.getState().writes).toEqual([]);
   });
 });

@@ -19,7 +19,7 @@ import {
   retainHousehold,
 } from './transitions';
 
-export interface OutboxCallbacks {
+interface OutboxCallbacks {
   /** Runs before an acknowledged write leaves the queue, so that the entry is never in neither. */
   onWriteSynced: (write: EntryWrite, storedEntry: Entry) => Promise<void>;
   /** Runs once after a flush in which the server acknowledged or refused any write. */

@@ -7,7 +7,7 @@ import type { Outbox } from './Outbox';
 import { writeSchema, type EntryWrite } from './outboxStorage';
 
 /** A cached graph, with the writes that the server has acknowledged since it was fetched. */
-export interface GraphSnapshot<Graph> {
+interface GraphSnapshot<Graph> {
   graph: Graph;
   syncedWrites: EntryWrite[];
 }

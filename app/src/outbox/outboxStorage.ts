@@ -8,17 +8,22 @@ const formatVersion = 1;
 
 const writeKindSchema = z.enum(['create', 'edit', 'delete']);
 
+/** An icon that a newer server added must not make an entry, and so the queue, unreadable. */
+export const entrySchema = getEntryResponse.extend({
+choreIcon: getEntryResponse.shape.choreIcon.catch('sparkles'),
+});
+
 export const writeSchema = z.object({
   kind: writeKindSchema,
   /** The entry as this write leaves it. */
-  entry: getEntryResponse,
+  entry: entrySchema,
   /** The entry as the user saw it before this write; null for a create. */
-  previousEntry: getEntryResponse.nullable(),
+  previousEntry: entrySchema.nullable(),
 });
 
 const noticeSchema = z.object({
   kind: writeKindSchema,
-  entry: getEntryResponse,
+  entry: entrySchema,
   code: z.enum(ErrorCode),
 });
 

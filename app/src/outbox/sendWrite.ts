@@ -1,9 +1,8 @@
 import { createEntry, deleteEntry, updateEntry } from '@/api/generated/api';
 import type { Entry } from '@/api/generated/api.schemas';
-import { getEntryResponse } from '@/api/generated/api.zod';
 import { RequestError } from '@/api/RequestError';
 
-import type { EntryWrite } from './outboxStorage';
+import { entrySchema, type EntryWrite } from './outboxStorage';
 
 function requestWrite({ kind, entry }: EntryWrite): Promise<Entry> {
   const { id, choreTypeId, choreTypeRevision, quantity, doneAt, updatedAt } = entry;
@@ -20,7 +19,7 @@ function requestWrite({ kind, entry }: EntryWrite): Promise<Entry> {
 
 /** Sends a write and returns the stored entry. A captive portal's 200 is not an acknowledgement. */
 export async function sendWrite(write: EntryWrite): Promise<Entry> {
-  const { data: storedEntry } = getEntryResponse.safeParse(await requestWrite(write));
+  const { data: storedEntry } = entrySchema.safeParse(await requestWrite(write));
   if (!storedEntry) {
     throw new RequestError('network', `response to ${write.kind} ${write.entry.id} is no entry`);
   }

@@ -77,3 +77,12 @@ it('does not reconnect after unsubscribing', () => {
 
   expect(sockets).toHaveLength(1);
 });
+
+it('closes a socket that opens after unsubscribing', () => {
+  unsubscribe();
+  sockets[0].isClosed = false;
+
+  sockets[0].emitOpen();
+
+  expect(sockets[0].isClosed).toBe(true);
+});

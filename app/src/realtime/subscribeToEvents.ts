@@ -55,7 +55,8 @@ export function subscribeToEvents(
   connectSocket();
   return () => {
     clearTimeout(reconnectTimer);
-    socket.onopen = null;
+    // Android ignores `close` while it is connecting, and opens the socket anyway.
+socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

@@ -70,7 +70,9 @@ export interface Services {
   notifications: NotificationService;
   shareSheet: ShareSheet;
   photoPicker: PhotoPicker;
-  createWebSocket: (url: string, token: string) => EventSocket;
+  /** Deletes the photos and exports that a session left on the phone. */
+removeCachedFiles: () => Promise<void>;
+createWebSocket: (url: string, token: string) => EventSocket;
   adSlot: AdSlot;
   /** Extra content below the sign-in form. */
   SignInAccessory?: ComponentType;

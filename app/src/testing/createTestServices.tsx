@@ -97,7 +97,8 @@ export function createTestServices(api: MemoryApi, device: FakeDevice): Services
       shareFile: jest.fn(async () => undefined),
     },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
-    createWebSocket: () => {
+    removeCachedFiles: jest.fn(async () => undefined),
+createWebSocket: () => {
       const socket = new FakeSocket();
       device.sockets.push(socket);
       return socket;

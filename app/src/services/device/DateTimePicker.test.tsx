@@ -1,5 +1,5 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { DateTimePicker } from './DateTimePicker';
@@ -7,7 +7,7 @@ import { DateTimePicker } from './DateTimePicker';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
 const bounds = { minimumDate: new Date('2026-01-01'), maximumDate: new Date('2026-01-19') };
@@ -25,8 +25,8 @@ beforeEach(() => {
 if (Platform.OS === 'ios') {
   const getPickerProps = () => jest.mocked(NativePicker).mock.lastCall[0];
 
-  it('shows one inline picker within the bounds', () => {
-    expect(getPickerProps()).toMatchObject({ mode: 'datetime', display: 'inline', ...bounds });
+  it('shows one wheel picker within the bounds', () => {
+    expect(getPickerProps()).toMatchObject({ mode: 'datetime', display: 'spinner', ...bounds });
   });
 
   it('reports each change', () => {
@@ -54,7 +54,13 @@ if (Platform.OS === 'ios') {
     expect(onChange.mock.calls).toEqual([[pickedTime]]);
   });
 
-  it('changes nothing when the time dialog is dismissed', () => {
+  it('dismisses the dialogs when it unmounts', () => {
+screen.unmount();
+
+expect(jest.mocked(DateTimePickerAndroid.dismiss).mock.calls).toEqual([['date'], ['time']]);
+});
+
+it('changes nothing when the time dialog is dismissed', () => {
     getDialog().onValueChange({}, pickedDay);
     getDialog().onDismiss();
 

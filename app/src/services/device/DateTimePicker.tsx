@@ -1,26 +1,30 @@
 import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useLocale } from '@/i18n';
 import { useTheme } from '@/theme';
 
 import type { DateTimePickerProps } from '../Services';
 
-function InlinePicker(props: DateTimePickerProps): ReactNode {
-  const { colors, scheme } = useTheme();
+/**
+ * The picker keeps its intrinsic size whatever its container's. The wheels fit a small phone's
+ * card and a sheet's footer, which the inline calendar overflows.
+ */
+function WheelPicker(props: DateTimePickerProps): ReactNode {
+  const { scheme } = useTheme();
   const { languageTag } = useLocale();
   return (
     <NativePicker
       mode="datetime"
-      display="inline"
+      display="spinner"
       accessibilityLabel={props.label}
       value={props.value}
       minimumDate={props.minimumDate}
       maximumDate={props.maximumDate}
       locale={languageTag}
       themeVariant={scheme}
-      accentColor={colors.primary}
+      style={styles.wheels}
       onValueChange={(_event, value) => props.onChange(value)}
     />
   );
@@ -48,8 +52,17 @@ function DialogPicker(props: DateTimePickerProps): ReactNode {
         }),
     });
   });
-  useEffect(() => openDialogs(), []);
+  useEffect(() => {
+openDialogs();
+// A dialog belongs to the activity, and would outlive its screen.
+return () => {
+void DateTimePickerAndroid.dismiss('date');
+void DateTimePickerAndroid.dismiss('time');
+};
+}, []);
   return null;
 }
 
-export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;
+export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : WheelPicker;
+
+const styles = StyleSheet.create({ wheels: { alignSelf: 'center' } });

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from './createDeviceServices';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('./cachedFiles', () => ({}));
 jest.mock('./DateTimePicker', () => ({}));
 jest.mock('./photoPicker', () => ({}));
 jest.mock('expo-notifications', () => ({
@@ -95,4 +96,8 @@ it("sends the WebSocket's token as a header", () => {
   expect(WebSocket).toHaveBeenCalledWith('wss://api.test/events', undefined, {
     headers: { Authorization: 'Bearer secret' },
   });
+});
+
+it("drops the trailing slash of the API's address", () => {
+  expect(createDeviceServices('https://api.test/').api.baseURL).toBe('https://api.test');
 });
