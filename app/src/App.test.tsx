@@ -1,13 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { navigationRef } from '@/navigation/stack';
 import {
-  createMemoryApi,
   advanceTime,
   buildEntry,
   buildId,
   buildSettlement,
   buildUser,
+  createMemoryApi,
   KEN_ID,
   MIA_ID,
   PASSWORD,
@@ -26,7 +28,14 @@ async function signInUser({ user }: TestApp, email: string) {
   await user.paste(await screen.findByLabelText('Email'), email);
   await user.paste(screen.getByLabelText('Password'), PASSWORD);
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
-  await screen.findByRole('button', { name: 'Log chore' });
+  await advanceTime(1_000);
+}
+
+async function signOutUser({ user, navigate }: TestApp) {
+  await navigate('Settings');
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await advanceTime(1_000);
 }
 
 describe('offline start', () => {
@@ -92,47 +101,40 @@ describe('a 401 with three queued entries', () => {
 });
 
 describe('sign-out', () => {
-async function signOutUser({ user, navigate }: TestApp) {
-await navigate('Settings');
-await user.press(screen.getByRole('button', { name: 'Sign out' }));
-await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-await advanceTime(1_000);
-}
+  async function listUserKeys() {
+    return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(MIA_ID));
+  }
 
-async function listUserKeys() {
-return (await AsyncStorage.getAllKeys()).filter((key) => key.includes(MIA_ID));
-}
+  it("removes the user's data, files and push token from the phone", async () => {
+    const app = await renderApp();
+    await advanceTime(1_000);
 
-it("removes the user's data, files and push token from the phone", async () => {
-const app = await renderApp();
-await advanceTime(1_000);
+    await signOutUser(app);
 
-await signOutUser(app);
+    expect(app.device.storedSession).toBeNull();
+    expect(await listUserKeys()).toEqual([]);
+    expect(app.services.removeCachedFiles).toHaveBeenCalled();
+    expect(app.services.notifications.unregister).toHaveBeenCalled();
+  });
 
-expect(app.device.storedSession).toBeNull();
-expect(await listUserKeys()).toEqual([]);
-expect(app.services.removeCachedFiles).toHaveBeenCalled();
-expect(app.services.notifications.unregister).toHaveBeenCalled();
-});
+  it('drops a cache write that was still throttled when the session ended', async () => {
+    const app = await renderApp();
+    app.api.refuse('GET /account', 401, 'unauthorized');
 
-it('drops a cache write that was still throttled when the session ended', async () => {
-const app = await renderApp();
-app.api.refuse('GET /account', 401, 'unauthorized');
+    await app.emitEvent({ type: 'resync' });
+    await advanceTime(1_000);
 
-await app.emitEvent({ type: 'resync' });
-await advanceTime(1_000);
+    expect(await listUserKeys()).not.toContain(`evenkeep.cache.${MIA_ID}`);
+  });
 
-expect(await listUserKeys()).not.toContain(`evenkeep.cache.${MIA_ID}`);
-});
+  it("takes the user's toast off the screen", async () => {
+    const app = await renderApp();
+    await app.emitEvent({ type: 'entry_created', actorId: KEN_ID, choreName: 'Dishes' });
 
-it("takes the user's toast off the screen", async () => {
-const app = await renderApp();
-await app.emitEvent({ type: 'entry_created', actorId: KEN_ID, choreName: 'Dishes' });
+    await signOutUser(app);
 
-await signOutUser(app);
-
-expect(screen.queryByText('Ken logged Dishes.')).toBeNull();
-});
+    expect(screen.queryByText('Ken logged Dishes.')).toBeNull();
+  });
 });
 
 describe('session', () => {
@@ -162,6 +164,70 @@ describe('session', () => {
     await app.emitEvent({ type: 'household_changed' });
 
     expect(screen.queryByLabelText('Ken ¥100')).toBeNull();
+  });
+});
+
+describe('links', () => {
+  const urlListeners = new Set<(event: { url: string }) => void>();
+
+  function openLink(url: string) {
+    return act(async () => urlListeners.forEach((listener) => listener({ url })));
+  }
+
+  beforeEach(() => {
+    jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
+      urlListeners.add(listener);
+      return { remove: () => urlListeners.delete(listener) };
+    });
+  });
+
+  it('opens a link that arrived before sign-in', async () => {
+    const app = await renderApp({ userId: null });
+    await openLink('evenkeep://join/K7M4QX');
+
+    await signInUser(app, 'mia@example.com');
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Join',
+      params: { inviteCode: 'K7M4QX' },
+    });
+  });
+
+  it('opens the link that launched the app', async () => {
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('evenkeep://activity');
+
+    await renderApp();
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Activity');
+  });
+
+  it('does not read the launch link again for the next user', async () => {
+    const app = await renderApp();
+    await signOutUser(app);
+    const getInitialUrl = jest.spyOn(Linking, 'getInitialURL').mockClear();
+
+    await signInUser(app, 'ken@example.com');
+
+    expect(getInitialUrl).not.toHaveBeenCalled();
+  });
+
+  it('fills in the code of a second invite link', async () => {
+    await renderApp({ api: createMemoryApi({ household: null }) });
+    await openLink('evenkeep://join/K7M4QX');
+
+    await openLink('evenkeep://join/B3N8RT');
+
+    expect(screen.getByDisplayValue('B3N8RT')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet that would cover the linked screen', async () => {
+    const { user } = await renderApp({ route: 'Settings' });
+    await user.press(screen.getByRole('button', { name: /^Appearance/ }));
+
+    await openLink('evenkeep://activity');
+    await advanceTime(1_000);
+
+    expect(screen.queryByText('Dark', { includeHiddenElements: true })).toBeNull();
   });
 });
 

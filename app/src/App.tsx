@@ -1,5 +1,5 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,6 +13,7 @@ import { SessionProvider } from '@/context/SessionProvider';
 import { useHouseholdCacheReset, useLocaleSync, useOutboxSync } from '@/hooks/useAccountSync';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { I18nProvider } from '@/i18n';
+import { PendingLink } from '@/navigation/PendingLink';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { useLiveUpdates } from '@/realtime/useLiveUpdates';
 import type { Services } from '@/services/Services';
@@ -31,12 +32,12 @@ function UserSync(): null {
   return null;
 }
 
-function AppContent(): ReactNode {
+function AppContent({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
   const { userId } = useSession();
   return (
     <>
       {userId !== null && <UserSync />}
-      <RootNavigator />
+      <RootNavigator pendingLink={pendingLink} />
     </>
   );
 }
@@ -44,6 +45,7 @@ function AppContent(): ReactNode {
 /** The whole app. The entry point decides what it runs on by handing in `services`. */
 export function App({ services }: { services: Services }): ReactNode {
   const areFontsReady = useAppFonts();
+  const [pendingLink] = useState(() => new PendingLink());
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -53,9 +55,11 @@ export function App({ services }: { services: Services }): ReactNode {
               <ErrorBoundary FallbackComponent={ErrorFallback}>
                 <ServicesContext value={services}>
                   <SessionProvider>
-{/* Inside the session, so that no toast or its action outlives its user. */}
-<ToastProvider>{areFontsReady && <AppContent />}</ToastProvider>
-</SessionProvider>
+                    {/* Inside the session, so that no toast or its action outlives its user. */}
+                    <ToastProvider>
+                      {areFontsReady && <AppContent pendingLink={pendingLink} />}
+                    </ToastProvider>
+                  </SessionProvider>
                 </ServicesContext>
               </ErrorBoundary>
             </ThemeProvider>

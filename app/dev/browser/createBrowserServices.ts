@@ -35,7 +35,7 @@ export function createBrowserServices(apiUrl: string): Services {
       shareFile: downloadFile,
     },
     photoPicker: { pickPhoto },
-removeCachedFiles: async () => undefined,
+    removeCachedFiles: async () => undefined,
     // A browser cannot set a header here; the server's dev entry also accepts this subprotocol.
     createWebSocket: (url, token) => new WebSocket(url, ['bearer', token]),
     adSlot: { loadBanner: async () => null },

@@ -50,9 +50,9 @@ export function hasErrorCode(error: unknown, ...codes: RequestErrorCode[]): erro
 
 /** Chooses a code for a response that has none, or one that this version does not know. */
 function getFallbackCode(status: number, hasErrorBody: boolean): ErrorCode {
-if (status === 401) return 'unauthorized';
-// A newer server's refusal must be final, or its write would block the outbox forever.
-return hasErrorBody && refusalStatuses.includes(status) ? 'validation_failed' : 'unavailable';
+  if (status === 401) return 'unauthorized';
+  // A newer server's refusal must be final, or its write would block the outbox forever.
+  return hasErrorBody && refusalStatuses.includes(status) ? 'validation_failed' : 'unavailable';
 }
 
 /**
@@ -68,6 +68,8 @@ export function convertToRequestError(error: unknown): RequestError {
     return new RequestError(isTimeout ? 'timeout' : 'network', error.message);
   }
   const { data: body } = errorBodySchema.safeParse(error.response.data);
-  const code = Object.values(ErrorCode).find((knownCode) => knownCode === body?.code) ?? getFallbackCode(error.response.status, body !== undefined);
-return new RequestError(code, body?.message ?? error.message, body?.field);
+  const code =
+    Object.values(ErrorCode).find((knownCode) => knownCode === body?.code) ??
+    getFallbackCode(error.response.status, body !== undefined);
+  return new RequestError(code, body?.message ?? error.message, body?.field);
 }

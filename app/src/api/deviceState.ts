@@ -10,10 +10,10 @@ export function subscribeToDeviceState(): () => void {
     onlineManager.setOnline(isConnected !== false),
   );
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-focusManager.setFocused(status !== 'background');
-// iOS reports no change that happened in the background, and a stale "offline" blocks every request.
-if (status === 'active') void NetInfo.refresh();
-});
+    focusManager.setFocused(status !== 'background');
+    // iOS reports no change that happened in the background, and a stale "offline" blocks every request.
+    if (status === 'active') void NetInfo.refresh();
+  });
   return () => {
     unsubscribeFromNetwork();
     appStateSubscription.remove();

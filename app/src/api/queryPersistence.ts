@@ -129,10 +129,10 @@ export function createPersistOptions(userId: string, signal?: AbortSignal): Pers
   return {
     persister: createAsyncStoragePersister({
       storage: {
-getItem: (key) => AsyncStorage.getItem(key),
-setItem: (key, value) => (signal?.aborted ? undefined : AsyncStorage.setItem(key, value)),
-removeItem: (key) => AsyncStorage.removeItem(key),
-},
+        getItem: (key) => AsyncStorage.getItem(key),
+        setItem: (key, value) => (signal?.aborted ? undefined : AsyncStorage.setItem(key, value)),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+      },
       key: `evenkeep.cache.${userId}`,
       throttleTime: 500,
       serialize: serializeCache,

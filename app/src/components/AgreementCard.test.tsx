@@ -86,12 +86,12 @@ it("opens the chore's editor on Change it", async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Cooking');
 });
 
-it('opens the essential costs on Change it for a cost', async () => {
+it('opens the cost editor on Change it for a cost', async () => {
   const { user } = await renderCard(costChange);
 
   await user.press(screen.getByRole('button', { name: 'Change it' }));
 
-  expect(navigationRef.getCurrentRoute()?.name).toBe('EssentialCosts');
+  expect(navigationRef.getCurrentRoute()?.name).toBe('EssentialCostEditor');
 });
 
 it('shows several changes one at a time', async () => {

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Agreement } from '@/api/generated/api.schemas';
 import { useAgreeMutation } from '@/hooks/useAgreements';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { spacing } from '@/theme';
 
 import { Button } from './Button';
@@ -28,7 +28,7 @@ export function AgreementCard({ agreements, onChange }: AgreementCardProps): Rea
   const { t } = useTranslation('agreements');
   const navigation = useNavigation();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const describeAgreement = useAgreementDescriber();
   const agreeMutation = useAgreeMutation();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -40,16 +40,15 @@ export function AgreementCard({ agreements, onChange }: AgreementCardProps): Rea
   const { label, title, description } = describeAgreement(agreement);
   const hasSeveral = agreements.length > 1;
 
-  function openEditor({ choreTypeId }: Agreement): void {
+  function openEditor({ choreTypeId, costUserId }: Agreement): void {
     if (choreTypeId) navigation.navigate('ChoreEditor', { choreTypeId });
-    else navigation.navigate('EssentialCosts');
+    if (costUserId) navigation.navigate('EssentialCostEditor', { userId: costUserId });
   }
 
   function acceptAgreement({ id }: Agreement): void {
-    agreeMutation.mutateAsync({ id }).then(
-      () => showToast({ message: t('agreed') }),
-      (error) => showToast({ message: getErrorMessage(error) }),
-    );
+    agreeMutation
+      .mutateAsync({ id })
+      .then(() => showToast({ message: t('agreed') }), showErrorToast);
   }
 
   return (

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { parseAmountInput } from '@/lib/amountInput';
+import { getCurrencySymbol } from '@/lib/amounts';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface AmountFieldProps extends TextFieldProps {
+interface AmountFieldProps extends TextFieldProps {
   /** The text as typed. `useAmountSchema` turns it into an amount, or into `error`. */
   value: string;
 }
@@ -21,7 +22,7 @@ export function AmountField(props: AmountFieldProps): ReactNode {
   return (
     <TextField
       displayValue={'amount' in result ? formatShortAmount(result.amount) : undefined}
-      placeholder={formatShortAmount(0)}
+      placeholder={getCurrencySymbol(format.currency, format.locale)}
       inputMode={format.currencyDigits === 0 ? 'numeric' : 'decimal'}
       // On iOS this gives the number pad, which has no return key, a Done button.
       returnKeyType="done"

@@ -25,10 +25,10 @@ interface BreakdownCardProps {
 }
 
 /** At a font scale of 1. The ledger's font is monospaced, so a column's width follows from its text. */
-const LEDGER_GLYPH_WIDTH = 8;
-const PREFERRED_COLUMN_WIDTH = 84;
-const MIN_LABEL_WIDTH = 100;
-const HORIZONTAL_INSET = 2 * (spacing.screen + spacing.card + spacing.sm);
+const ledgerGlyphWidth = 8;
+const preferredColumnWidth = 84;
+const minLabelWidth = 100;
+const horizontalInset = 2 * (spacing.screen + spacing.card + spacing.sm);
 
 /** The ledger behind the two shares. Amounts move under their label when they don't fit beside it. */
 export function BreakdownCard({
@@ -41,10 +41,10 @@ export function BreakdownCard({
   const { width, fontScale } = useWindowDimensions();
 
   const glyphCounts = lines.flatMap(({ amounts }) => amounts.map((amount) => amount.length));
-  const textWidth = Math.max(...glyphCounts) * LEDGER_GLYPH_WIDTH * fontScale;
-  const availableWidth = (width - HORIZONTAL_INSET - MIN_LABEL_WIDTH * fontScale) / 2;
+  const textWidth = Math.max(...glyphCounts) * ledgerGlyphWidth * fontScale;
+  const availableWidth = (width - horizontalInset - minLabelWidth * fontScale) / 2;
   const isStacked = textWidth > availableWidth;
-  const columnWidth = Math.max(textWidth, Math.min(PREFERRED_COLUMN_WIDTH, availableWidth));
+  const columnWidth = Math.max(textWidth, Math.min(preferredColumnWidth, availableWidth));
 
   function getColumnStyle(columnIndex: number): TextStyle {
     if (!isStacked) return { width: columnWidth, textAlign: 'right' };

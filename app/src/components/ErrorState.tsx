@@ -15,7 +15,6 @@ export function ErrorState({ title, message, onRetry, isRetrying }: ErrorStatePr
   const { t } = useTranslation();
   return (
     <EmptyState
-      paired={false}
       message={title ?? t('loadFailed.title')}
       description={message ?? t('loadFailed.message')}
       action={{ label: t('retry'), onPress: () => onRetry(), loading: isRetrying }}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -11,9 +11,11 @@ interface MascotProps {
   /** The diameter of the halo, or without one the width of the mugs. */
   size?: number;
   halo?: boolean;
-  /** False greys the second mug, until the partner joins. */
   paired?: boolean;
 }
+
+/** False greys every mascot's second mug, until the partner joins. */
+export const IsPairedContext = createContext(true);
 
 function Mug({ color, transform }: { color: string; transform: string }): ReactNode {
   const { colors } = useTheme();
@@ -27,7 +29,8 @@ function Mug({ color, transform }: { color: string; transform: string }): ReactN
 }
 
 /** Two mugs in the members' colours. Decorative. */
-export function Mascot({ size = 168, halo = true, paired = true }: MascotProps): ReactNode {
+export function Mascot({ size = 168, halo = true }: MascotProps): ReactNode {
+  const isPaired = useContext(IsPairedContext);
   const { colors } = useTheme();
   const width = halo ? size * 0.76 : size;
   const mugs = (
@@ -46,7 +49,7 @@ export function Mascot({ size = 168, halo = true, paired = true }: MascotProps):
       />
       <Mug color={colors.primary} transform={shapes.leftMugTransform} />
       <Mug
-        color={paired ? colors.secondary : colors.inactive}
+        color={isPaired ? colors.secondary : colors.inactive}
         transform={shapes.rightMugTransform}
       />
     </Svg>

@@ -14,16 +14,18 @@ interface OptionSheetProps<Value>
   extends
     OptionListProps<Value>,
     Pick<SheetProps, 'visible' | 'label' | 'title' | 'footer' | 'onClose'> {
-  /** Adds a search field and virtualises the list. */
+  /** Adds a search field and virtualises the list. A long list has it by default. */
   searchable?: boolean;
 }
+
+const maxUnsearchedOptionCount = 15;
 
 /** A sheet for picking one of `options`. A pick calls `onClose`, then `onSelect`. */
 export function OptionSheet<Value extends OptionValue>({
   options,
   value,
   onSelect,
-  searchable = false,
+  searchable = options.length > maxUnsearchedOptionCount,
   ...props
 }: OptionSheetProps<Value>): ReactNode {
   const List = searchable ? SearchableOptionList : OptionList;

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Settlement } from '@/api/generated/api.schemas';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useMembers } from '@/hooks/useMembers';
 import { useApproveReopen, useDismissReopen, useLatestSettlement } from '@/hooks/useSettlements';
 
 import { Button } from './Button';
 import { Columns } from './Columns';
 import { PromptCard } from './PromptCard';
-import { useToast } from './Toast';
 
 /** The open request to reopen `settlement`: a decision for the partner, a status for who asked. */
 export function ReopenRequestCard({ settlement }: { settlement: Settlement }): ReactNode {
@@ -19,8 +18,8 @@ export function ReopenRequestCard({ settlement }: { settlement: Settlement }): R
   const navigation = useNavigation();
   const { self, partner } = useMembers();
   const { formatDateRange } = useDateFormat();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  // Either outcome can remove this card, so errors go to a toast.
+  const showErrorToast = useErrorToast();
   const approval = useApproveReopen();
   const dismissal = useDismissReopen();
   if (settlement.reopenRequestedBy === null || !partner) return null;
@@ -31,18 +30,13 @@ export function ReopenRequestCard({ settlement }: { settlement: Settlement }): R
   };
   const isOwnRequest = settlement.reopenRequestedBy === self.userId;
 
-  // Either outcome can remove this card, so errors go to a toast.
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error) });
-  }
-
   function approveRequest(): void {
     approval
       .mutateAsync(settlement.id)
       .then(
         ({ periodId }) =>
           navigation.navigate('Tabs', { screen: 'Settle', params: { periodId } }, { pop: true }),
-        showError,
+        showErrorToast,
       );
   }
 
@@ -53,7 +47,7 @@ export function ReopenRequestCard({ settlement }: { settlement: Settlement }): R
       size="compact"
       loading={dismissal.isPending}
       disabled={approval.isPending}
-      onPress={() => dismissal.mutateAsync(settlement.id).catch(showError)}
+      onPress={() => dismissal.mutateAsync(settlement.id).catch(showErrorToast)}
     />
   );
 

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -27,6 +28,13 @@ export function Sheet(props: SheetProps): ReactNode {
     const timer = setTimeout(() => setIsMounted(false), sheetAnimationDuration);
     return () => clearTimeout(timer);
   }, [isMounted, visible]);
+
+  // A tapped push or a link can open another screen, which would appear beneath the sheet.
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (visible ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [navigation, visible, onClose],
+  );
 
   if (!isMounted) return null;
   // UIKit drops a modal that is presented while another one is presented or dismissed, so iOS

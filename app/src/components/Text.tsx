@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme, type ColorName, type TextVariant } from '@/theme';
+import { getLineBoxCorrection, useTheme, type ColorName, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -16,11 +16,17 @@ const displayVariants: TextVariant[] = ['headline', 'sheetHeadline', 'heroAmount
 export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactNode {
   const { colors, typography } = useTheme();
   const colorName = color ?? (secondaryVariants.includes(variant) ? 'textSecondary' : 'text');
+  const textStyle = StyleSheet.flatten([
+    typography[variant],
+    { color: colors[colorName], textAlign: align },
+    style,
+  ]);
+
   return (
     <NativeText
       // Display sizes are already large: at 200% a single word would not fit a line.
       maxFontSizeMultiplier={displayVariants.includes(variant) ? 1.3 : 2}
-      style={[typography[variant], { color: colors[colorName], textAlign: align }, style]}
+      style={[textStyle, getLineBoxCorrection(textStyle, !!props.adjustsFontSizeToFit)]}
       {...props}
     />
   );

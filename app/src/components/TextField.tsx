@@ -2,12 +2,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -42,6 +43,7 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -59,8 +61,11 @@ export function TextField({
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           keyboardAppearance={scheme}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+          placeholderTextColor={colors.placeholder}
+          // iOS thins this colour for the highlight; Android paints it as it is.
+          selectionColor={Platform.OS === 'android' ? colors.primaryTint : colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {
             setIsFocused(true);
@@ -90,7 +95,7 @@ export function TextField({
         )}
       </View>
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       )}

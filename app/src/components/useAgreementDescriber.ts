@@ -4,7 +4,7 @@ import type { Agreement } from '@/api/generated/api.schemas';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useMembers } from '@/hooks/useMembers';
 
-export interface AgreementText {
+interface AgreementText {
   /** Who changed what: "Ken changed a value". */
   label: string;
   /** The subject and its amount, old → new, with an `<accent>` phrase. */

@@ -32,7 +32,9 @@ export function usePagedList(query: UseInfiniteQueryResult): PagedListProps {
     ListFooterComponent: (
       <View style={styles.footer}>
         {isFetchingNextPage && (
-          <ActivityIndicator aria-label={t('loading')} color={colors.textSecondary} />
+          <View accessible role="progressbar" aria-label={t('loading')}>
+            <ActivityIndicator aria-hidden color={colors.textSecondary} />
+          </View>
         )}
         {isFetchNextPageError && !isFetchingNextPage && (
           <Banner

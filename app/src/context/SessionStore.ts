@@ -41,15 +41,19 @@ async function openUserData(userId: string): Promise<UserData> {
   const queryClient = createQueryClient();
   const outbox = createOutbox(userId, queryClient);
   const persistence = new AbortController();
-const persistOptions = createPersistOptions(userId, persistence.signal);
-const [unsubscribe, cacheRestore] = persistQueryClient({ queryClient, ...persistOptions });
+  const persistOptions = createPersistOptions(userId, persistence.signal);
+  const [unsubscribe, cacheRestore] = persistQueryClient({ queryClient, ...persistOptions });
   // A cache that cannot be read is discarded, and the outbox reads again on its next use.
   await Promise.allSettled([cacheRestore, outbox.load()]);
   return {
-queryClient, outbox,
-stopPersisting: () => { unsubscribe(); persistence.abort(); },
-removeCache: async () => persistOptions.persister.removeClient(),
-};
+    queryClient,
+    outbox,
+    stopPersisting: () => {
+      unsubscribe();
+      persistence.abort();
+    },
+    removeCache: async () => persistOptions.persister.removeClient(),
+  };
 }
 
 /** Owns the session's life cycle, and opens and closes the user's data with it. */
@@ -116,7 +120,7 @@ export class SessionStore {
     this.close();
     this.publish({ session: null, userData: null, hasExpired });
     this.services.notifications.unregister().catch(console.warn);
-this.services.removeCachedFiles().catch(console.warn);
+    this.services.removeCachedFiles().catch(console.warn);
     await Promise.all([this.services.tokenStore.remove(), userData?.removeCache()]);
   }
 

@@ -3,13 +3,13 @@ import { normalizeNumberText } from './characters';
 import { getNumberFormatter } from './intl';
 
 /** Why a text is not a number. */
-export type InvalidAmountCause = 'negative' | 'other_currency' | 'characters' | 'separators';
+type InvalidAmountCause = 'negative' | 'other_currency' | 'characters' | 'separators';
 
 export type AmountInputError =
   | { error: 'empty' | 'too_many_decimals' | 'too_large' | 'too_small' }
   | { error: 'invalid'; cause: InvalidAmountCause };
 
-export type AmountInputResult = { amount: Amount } | AmountInputError;
+type AmountInputResult = { amount: Amount } | AmountInputError;
 
 /** Inclusive bounds. */
 export interface AmountLimits {

@@ -15,7 +15,7 @@ export interface AmountFormat {
 /** The largest income, budget or essential cost. */
 export const MAX_INPUT_AMOUNT: Amount = 100_000_000;
 
-const MINUS_SIGN = '−';
+const minusSign = '−';
 
 function formatWithDigits(amount: Amount, format: AmountFormat, fractionDigits: number): string {
   const text = getNumberFormatter(format.locale, {
@@ -26,7 +26,7 @@ function formatWithDigits(amount: Amount, format: AmountFormat, fractionDigits: 
     maximumFractionDigits: fractionDigits,
   }).format(Math.abs(amount) / 10 ** format.currencyDigits);
   // The bundled fonts have the half-width yen sign only.
-  return (amount < 0 ? MINUS_SIGN : '') + text.replace('￥', '¥');
+  return (amount < 0 ? minusSign : '') + text.replace('￥', '¥');
 }
 
 function countSignificantDigits(amount: Amount, { currencyDigits }: AmountFormat): number {

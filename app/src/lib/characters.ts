@@ -2,7 +2,7 @@
 const zeroCodePoints = [0xff10, 0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
 
 /** Replaces the digits of other scripts with 0–9. The text keeps its length. */
-export function convertDigitsToLatin(text: string): string {
+function convertDigitsToLatin(text: string): string {
   return text.replace(/[^ -~]/g, (character) => {
     const codePoint = character.charCodeAt(0);
     const zero = zeroCodePoints.find((start) => codePoint >= start && codePoint <= start + 9);

@@ -101,3 +101,7 @@ it.each([
 ])('the week in %s starts on day %d', (locale, expected) => {
   expect(getWeekStart(locale)).toBe(expected);
 });
+
+it('writes a Gregorian date in a locale with another calendar', () => {
+  expect(formatDate('2026-12-31', 'en-US-u-ca-buddhist', 'full')).toBe('Dec 31, 2026');
+});

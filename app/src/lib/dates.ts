@@ -9,8 +9,8 @@ export interface CalendarRange {
   end: CalendarDate;
 }
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+const minuteMs = 60_000;
+const dayMs = 24 * 60 * minuteMs;
 
 const dateStyles = {
   /** "Dec 31", "12月31日" */
@@ -55,16 +55,16 @@ function getUtcDate(time: number): CalendarDate {
 /** The day of `instant` at a UTC offset: the household's, or by default the phone's. */
 export function getCalendarDate(instant: Date | string, utcOffsetMinutes?: number): CalendarDate {
   const date = new Date(instant);
-  return getUtcDate(date.getTime() + (utcOffsetMinutes ?? -date.getTimezoneOffset()) * MINUTE_MS);
+  return getUtcDate(date.getTime() + (utcOffsetMinutes ?? -date.getTimezoneOffset()) * minuteMs);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return getUtcDate(getUtcTime(date) + dayCount * DAY_MS);
+  return getUtcDate(getUtcTime(date) + dayCount * dayMs);
 }
 
 /** Positive when `to` is after `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return (getUtcTime(to) - getUtcTime(from)) / DAY_MS;
+  return (getUtcTime(to) - getUtcTime(from)) / dayMs;
 }
 
 function isSameMonth({ start, end }: CalendarRange): boolean {
@@ -89,9 +89,9 @@ export function formatDate(
   locale: string,
   style: DateStyle = 'monthDay',
 ): string {
-  return getDateFormatter(locale, { ...dateStyles[style], timeZone: 'UTC' }).format(
-    getUtcTime(date),
-  );
+  // A region can default to another calendar, whose months are not the household's periods.
+  const options = { ...dateStyles[style], calendar: 'gregory', timeZone: 'UTC' };
+  return getDateFormatter(locale, options).format(getUtcTime(date));
 }
 
 /** Names a shared month or year once: "Dec 1 – 31", "1 – 31 Dec 2026", "12月1日〜31日". */
@@ -119,7 +119,7 @@ export function formatDateRange(
 /** The time on the phone's clock: "6:40 PM", "18:40". */
 export function formatTime(instant: Date | string, locale: string): string {
   const date = new Date(instant);
-  const localTime = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
+  const localTime = date.getTime() - date.getTimezoneOffset() * minuteMs;
   return getDateFormatter(locale, { timeStyle: 'short', timeZone: 'UTC' }).format(localTime);
 }
 

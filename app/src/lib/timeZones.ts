@@ -1,6 +1,6 @@
 import timeZones from '@vvo/tzdb/raw-time-zones.json';
 
-export interface TimeZoneSummary {
+interface TimeZoneSummary {
   /** The IANA name. */
   name: string;
   city: string;

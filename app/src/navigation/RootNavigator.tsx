@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import type { Household } from '@/api/generated/api.schemas';
+import { IsPairedContext } from '@/components/Mascot';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
@@ -15,6 +16,7 @@ import { choreRoutes } from './choreRoutes';
 import { entryRoutes } from './entryRoutes';
 import { createLinking } from './linking';
 import { membershipRoutes, pairingRoute } from './pairingRoutes';
+import type { PendingLink } from './PendingLink';
 import { settingsRoutes } from './settingsRoutes';
 import { settlementRoutes } from './settlementRoutes';
 import { navigationRef, Stack } from './stack';
@@ -59,15 +61,27 @@ function renderHouseholdRoutes({ splitEnabled }: Household): ReactNode {
 }
 
 /** Offers only the routes that the session allows, so a change of session moves the user. */
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
   const isSignedIn = useSession().userId !== null;
   const account = useAccount().data;
   const household = account?.household;
   const [isReady, setIsReady] = useState(false);
   usePushNavigation(isReady && !!household);
   useInviteAfterCreation(isReady ? household : undefined);
+  const canOpenLinks = account !== undefined;
+  useEffect(
+    () => (canOpenLinks ? undefined : pendingLink.startRecording()),
+    [canOpenLinks, pendingLink],
+  );
   const firstRouteName = household ? 'Tabs' : 'Pairing';
-  const linking = useMemo(() => createLinking(firstRouteName), [firstRouteName]);
+  const linking = useMemo(
+    () => ({
+      ...createLinking(firstRouteName),
+      filter: () => canOpenLinks,
+      getInitialURL: () => (canOpenLinks ? pendingLink.takeUrl() : null),
+    }),
+    [firstRouteName, canOpenLinks, pendingLink],
+  );
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -86,17 +100,19 @@ export function RootNavigator(): ReactNode {
         hideSplashScreen();
       }}
     >
-      <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
-        {isSignedIn ? (
-          // A change of household closes every open screen.
-          <Stack.Group navigationKey={household?.id ?? 'none'}>
-            {household ? renderHouseholdRoutes(household) : pairingRoute}
-            {membershipRoutes}
-          </Stack.Group>
-        ) : (
-          authRoutes
-        )}
-      </Stack.Navigator>
+      <IsPairedContext value={!isSignedIn || household?.members.length === 2}>
+        <Stack.Navigator screenOptions={{ header: (props) => <StackHeader {...props} /> }}>
+          {isSignedIn ? (
+            // A change of household closes every open screen.
+            <Stack.Group navigationKey={household?.id ?? 'none'}>
+              {household ? renderHouseholdRoutes(household) : pairingRoute}
+              {membershipRoutes}
+            </Stack.Group>
+          ) : (
+            authRoutes
+          )}
+        </Stack.Navigator>
+      </IsPairedContext>
     </NavigationContainer>
   );
 }

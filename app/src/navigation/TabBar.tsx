@@ -7,7 +7,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -28,8 +28,9 @@ const tabIcons: Record<keyof TabParamList, LucideIcon> = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // The dot may sit in the top of the home indicator's inset.
-  const paddingBottom = Math.max(insets.bottom - spacing.sm, spacing.xs);
+  // The dot may sit in the top of the home indicator's inset, but not under Android's buttons.
+  const insetOverlap = Platform.OS === 'ios' ? spacing.sm : 0;
+  const paddingBottom = Math.max(insets.bottom - insetOverlap, spacing.xs);
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom }]}>

@@ -18,7 +18,8 @@ export const pairingRoute = (
 /** The screens that a user reaches with or without a household. */
 export const membershipRoutes = (
   <Stack.Group>
-    <Stack.Screen name="Join" component={JoinScreen} />
+    {/* A link with another code opens a new form. */}
+    <Stack.Screen name="Join" component={JoinScreen} getId={({ params }) => params?.inviteCode} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </Stack.Group>
 );

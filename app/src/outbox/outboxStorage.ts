@@ -10,7 +10,7 @@ const writeKindSchema = z.enum(['create', 'edit', 'delete']);
 
 /** An icon that a newer server added must not make an entry, and so the queue, unreadable. */
 export const entrySchema = getEntryResponse.extend({
-choreIcon: getEntryResponse.shape.choreIcon.catch('sparkles'),
+  choreIcon: getEntryResponse.shape.choreIcon.catch('sparkles'),
 });
 
 export const writeSchema = z.object({

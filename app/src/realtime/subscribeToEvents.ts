@@ -56,7 +56,7 @@ export function subscribeToEvents(
   return () => {
     clearTimeout(reconnectTimer);
     // Android ignores `close` while it is connecting, and opens the socket anyway.
-socket.onopen = () => socket.close();
+    socket.onopen = () => socket.close();
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

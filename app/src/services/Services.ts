@@ -71,8 +71,8 @@ export interface Services {
   shareSheet: ShareSheet;
   photoPicker: PhotoPicker;
   /** Deletes the photos and exports that a session left on the phone. */
-removeCachedFiles: () => Promise<void>;
-createWebSocket: (url: string, token: string) => EventSocket;
+  removeCachedFiles: () => Promise<void>;
+  createWebSocket: (url: string, token: string) => EventSocket;
   adSlot: AdSlot;
   /** Extra content below the sign-in form. */
   SignInAccessory?: ComponentType;

@@ -98,7 +98,7 @@ export function createTestServices(api: MemoryApi, device: FakeDevice): Services
     },
     photoPicker: { pickPhoto: jest.fn(async () => null) },
     removeCachedFiles: jest.fn(async () => undefined),
-createWebSocket: () => {
+    createWebSocket: () => {
       const socket = new FakeSocket();
       device.sockets.push(socket);
       return socket;

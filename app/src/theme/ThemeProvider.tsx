@@ -8,7 +8,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance as NativeAppearance, Platform, useColorScheme } from 'react-native';
 
 import { useLocale } from '@/i18n';
 import { usePreference } from '@/preferences/usePreference';
@@ -53,6 +53,12 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);
+
+  // The OS draws the date dialogs, the photo picker and the share sheet. A browser has no override.
+  useEffect(() => {
+    if (!appearance || Platform.OS === 'web') return;
+    NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   if (!appearance) return null;
   return (

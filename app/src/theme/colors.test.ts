@@ -32,3 +32,9 @@ describe.each(['light', 'dark'] as const)('%s scheme', (scheme) => {
     expect(listIllegibleTextColors(colors, colors.card)).toEqual([]);
   });
 });
+
+it.each(['light', 'dark'])('keeps a placeholder legible on a %s field', (scheme) => {
+  const { placeholder, card } = palettes[scheme];
+
+  expect(calculateContrast(placeholder, card)).toBeGreaterThanOrEqual(4.5);
+});

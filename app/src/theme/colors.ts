@@ -6,6 +6,8 @@ const light = {
   cardMuted: '#EFDCD5',
   text: '#2B1619',
   textSecondary: '#6A444A',
+  /** Legible on `card` only. */
+  placeholder: '#806A6D',
   border: '#2B16191A',
   primary: '#6B3FD4',
   primaryTint: '#E6DCFA',
@@ -32,6 +34,7 @@ const dark: Colors = {
   cardMuted: '#332A26',
   text: '#F5EDE6',
   textSecondary: '#BDAEA2',
+  placeholder: '#968A80',
   border: '#F5EDE61F',
   primary: '#BFA6FF',
   primaryTint: '#362B52',
@@ -62,7 +65,7 @@ export function getInvertedColors(scheme: ColorScheme): Colors {
   };
 }
 
-export interface MemberColorNames {
+interface MemberColorNames {
   color: ColorName;
   tint: ColorName;
 }

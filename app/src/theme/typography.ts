@@ -8,7 +8,7 @@ const english = {
   headline: { fontFamily: fonts.serif, fontSize: 36, lineHeight: 40, letterSpacing: -0.4 },
   sheetHeadline: { fontFamily: fonts.serif, fontSize: 34, lineHeight: 38, letterSpacing: -0.4 },
   title: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 28 },
-  quote: { fontFamily: fonts.serifItalic, fontSize: 20, lineHeight: 25 },
+  quote: { fontFamily: fonts.serifItalic, fontSize: 20, lineHeight: 26 },
   heroAmount: { fontFamily: fonts.serif, fontSize: 42, lineHeight: 46 },
   rowAmount: { fontFamily: fonts.serif, fontSize: 24, lineHeight: 26 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },

@@ -55,12 +55,12 @@ if (Platform.OS === 'ios') {
   });
 
   it('dismisses the dialogs when it unmounts', () => {
-screen.unmount();
+    screen.unmount();
 
-expect(jest.mocked(DateTimePickerAndroid.dismiss).mock.calls).toEqual([['date'], ['time']]);
-});
+    expect(jest.mocked(DateTimePickerAndroid.dismiss).mock.calls).toEqual([['date'], ['time']]);
+  });
 
-it('changes nothing when the time dialog is dismissed', () => {
+  it('changes nothing when the time dialog is dismissed', () => {
     getDialog().onValueChange({}, pickedDay);
     getDialog().onDismiss();
 

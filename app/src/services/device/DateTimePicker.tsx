@@ -53,13 +53,13 @@ function DialogPicker(props: DateTimePickerProps): ReactNode {
     });
   });
   useEffect(() => {
-openDialogs();
-// A dialog belongs to the activity, and would outlive its screen.
-return () => {
-void DateTimePickerAndroid.dismiss('date');
-void DateTimePickerAndroid.dismiss('time');
-};
-}, []);
+    openDialogs();
+    // A dialog belongs to the activity, and would outlive its screen.
+    return () => {
+      void DateTimePickerAndroid.dismiss('date');
+      void DateTimePickerAndroid.dismiss('time');
+    };
+  }, []);
   return null;
 }
 

@@ -14,14 +14,14 @@ import { tokenStore } from './tokenStore';
 export function createDeviceServices(apiUrl: string): Services {
   return {
     // The WebSocket's and the photos' paths are appended to this.
-api: { baseURL: apiUrl.replace(/\/+$/, '') },
+    api: { baseURL: apiUrl.replace(/\/+$/, '') },
     tokenStore,
     DateTimePicker,
     notifications: isRunningInExpoGo() ? unavailableNotifications : createNotifications(),
     shareSheet,
     photoPicker,
-removeCachedFiles,
-createWebSocket,
+    removeCachedFiles,
+    createWebSocket,
     // No ad vendor is taken, so the banner's space stays collapsed.
     adSlot: { loadBanner: async () => null },
   };
