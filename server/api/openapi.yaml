@@ -1263,7 +1263,7 @@ components:
           description: Days after today, up to and including `end`; 0 once ended.
           type: integer
         endedBeforePairing:
-          description: This pair cannot settle the period.
+          description: This pair was not together at any time in the period, and cannot settle it.
           type: boolean
     PeriodList:
       type: object

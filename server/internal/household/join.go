@@ -126,16 +126,12 @@ func addMember(tx *gorm.DB, household model.Household, inviter model.Membership,
 		return membership.Scope{}, fmt.Errorf("add user %s to household %s: %w", userID, household.ID, err)
 	}
 
-	err = tx.Clauses(clause.OnConflict{DoNothing: true}).Create([]model.Pairing{
-		{HouseholdID: household.ID, UserID: userID, PartnerID: inviter.UserID},
-		{HouseholdID: household.ID, UserID: inviter.UserID, PartnerID: userID},
-	}).Error
-	if err != nil {
-		return membership.Scope{}, fmt.Errorf("record pairing in household %s: %w", household.ID, err)
-	}
 	if err := clearInvite(tx, &household); err != nil {
 		return membership.Scope{}, err
 	}
 	scope := membership.Scope{Household: household, Self: member, Partner: &inviter}
+	if err := startPairing(tx, scope, now); err != nil {
+		return membership.Scope{}, err
+	}
 	return scope, activity.Record(tx, scope, now, model.Activity{Kind: api.ActivityKindMemberJoined})
 }

@@ -68,11 +68,11 @@ func RemoveMember(tx *gorm.DB, clock clock.Clock, userID uuid.UUID) (membership.
 	if scope.Partner == nil {
 		return scope, deleteHousehold(tx, scope.Household.ID)
 	}
-	return scope, dissolvePair(tx, scope, clock.Now())
+	return scope, removePairedMember(tx, scope, clock.Now())
 }
 
-// dissolvePair removes scope's member and everything that only the pair could finish.
-func dissolvePair(tx *gorm.DB, scope membership.Scope, now time.Time) error {
+// removePairedMember removes scope's member and everything that only the pair could finish.
+func removePairedMember(tx *gorm.DB, scope membership.Scope, now time.Time) error {
 	householdID, userID := scope.Household.ID, scope.Self.UserID
 	if err := settlement.CancelCorrections(tx, scope, now); err != nil {
 		return err
@@ -82,6 +82,9 @@ func dissolvePair(tx *gorm.DB, scope membership.Scope, now time.Time) error {
 	}
 	if err := tx.Delete(&model.EssentialCost{HouseholdID: householdID, UserID: userID}).Error; err != nil {
 		return fmt.Errorf("delete essential costs of user %s: %w", userID, err)
+	}
+	if err := endPairing(tx, scope, now); err != nil {
+		return err
 	}
 	if err := tx.Model(&scope.Self).Update("left_at", now).Error; err != nil {
 		return fmt.Errorf("end membership of user %s: %w", userID, err)

@@ -3,7 +3,6 @@ package membership
 
 import (
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -86,12 +85,4 @@ func (s Scope) PartnerID() *uuid.UUID {
 		return nil
 	}
 	return &s.Partner.UserID
-}
-
-// PairedAt returns when the later of the current members joined.
-func (s Scope) PairedAt() time.Time {
-	if s.Partner != nil && s.Partner.JoinedAt.After(s.Self.JoinedAt) {
-		return s.Partner.JoinedAt
-	}
-	return s.Self.JoinedAt
 }

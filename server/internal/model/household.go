@@ -47,11 +47,13 @@ type Membership struct {
 	LeftAt      *time.Time
 }
 
-// Pairing records that UserID and PartnerID have been members at the same time.
+// Pairing is an interval in which UserID and PartnerID were both members. UnpairedAt is nil until it ends.
 type Pairing struct {
 	UserID      uuid.UUID `gorm:"primaryKey"`
 	HouseholdID uuid.UUID `gorm:"primaryKey"`
 	PartnerID   uuid.UUID `gorm:"primaryKey"`
+	PairedAt    time.Time `gorm:"primaryKey"`
+	UnpairedAt  *time.Time
 }
 
 // EssentialCost is a member's agreed personal cost. A member without a row has none.
@@ -77,6 +79,8 @@ type Period struct {
 	EndsAt       time.Time
 	State        api.PeriodState
 	RemindedAt   *time.Time
+	// EndedBeforePairing is true if the latest pair was not together at any instant of the period.
+	EndedBeforePairing bool
 }
 
 // HasEnded reports whether now is past the period's last instant.

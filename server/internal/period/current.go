@@ -26,7 +26,7 @@ func CreateFirst(tx *gorm.DB, household model.Household) error {
 // GetCurrent returns the period that contains now. It takes the household lock only when a new
 // period has begun, so it suits reads. Inside a transaction, use EnsureCurrent.
 func GetCurrent(ctx context.Context, db *gorm.DB, scope membership.Scope, now time.Time) (model.Period, error) {
-	current, err := LoadLatest(db.WithContext(ctx), scope.Household.ID)
+	current, err := loadLatest(db.WithContext(ctx), scope.Household.ID)
 	if err != nil || !current.HasEnded(now) {
 		return current, err
 	}
@@ -40,7 +40,7 @@ func GetCurrent(ctx context.Context, db *gorm.DB, scope membership.Scope, now ti
 // EnsureCurrent creates the periods up to now and returns the last. tx must hold the household
 // lock. Call it before changing a setting, so that past periods follow the settings of their time.
 func EnsureCurrent(tx *gorm.DB, household model.Household, now time.Time) (model.Period, error) {
-	latest, err := LoadLatest(tx, household.ID)
+	latest, err := loadLatest(tx, household.ID)
 	if err != nil || !latest.HasEnded(now) {
 		return latest, err
 	}
@@ -65,8 +65,8 @@ func EnsureCurrent(tx *gorm.DB, household model.Household, now time.Time) (model
 	return latest, nil
 }
 
-// LoadLatest returns the household's last stored period, which may have ended.
-func LoadLatest(db *gorm.DB, householdID uuid.UUID) (model.Period, error) {
+// loadLatest returns the household's last stored period, which may have ended.
+func loadLatest(db *gorm.DB, householdID uuid.UUID) (model.Period, error) {
 	var latest model.Period
 	err := db.Where("household_id = ?", householdID).Order("starts_at DESC").Take(&latest).Error
 	return latest, apperror.WrapLookup(err, "period")
@@ -79,9 +79,9 @@ func LoadLatestAndDue(db *gorm.DB, scope membership.Scope, now time.Time) (lates
 	err = db.Raw(`
 		(SELECT * FROM periods WHERE household_id = ? ORDER BY starts_at DESC LIMIT 1)
 		UNION ALL
-		(SELECT * FROM periods WHERE household_id = ? AND state = 'open' AND ends_at > ? AND ends_at <= ?
+		(SELECT * FROM periods WHERE household_id = ? AND state = 'open' AND NOT ended_before_pairing AND ends_at <= ?
 		 ORDER BY starts_at LIMIT 1)
-		ORDER BY starts_at DESC`, scope.Household.ID, scope.Household.ID, scope.PairedAt(), now).Find(&rows).Error
+		ORDER BY starts_at DESC`, scope.Household.ID, scope.Household.ID, now).Find(&rows).Error
 	switch {
 	case err != nil:
 		return model.Period{}, nil, fmt.Errorf("load latest and due period of household %s: %w", scope.Household.ID, err)

@@ -123,11 +123,6 @@ func loadSkippable(tx *gorm.DB, household model.Household, periodID uuid.UUID, n
 	return row, nil
 }
 
-// EndedBeforePairing reports whether row ended before scope's members were a pair.
-func EndedBeforePairing(scope membership.Scope, row model.Period) bool {
-	return row.HasEnded(scope.PairedAt())
-}
-
 // ToResponse returns row as scope's member sees it at now.
 func ToResponse(scope membership.Scope, row model.Period, now time.Time) api.Period {
 	daysLeft := 0
@@ -146,6 +141,6 @@ func ToResponse(scope membership.Scope, row model.Period, now time.Time) api.Per
 		State:              row.State,
 		HasEnded:           row.HasEnded(now),
 		DaysLeft:           daysLeft,
-		EndedBeforePairing: EndedBeforePairing(scope, row),
+		EndedBeforePairing: row.EndedBeforePairing,
 	}
 }

@@ -101,7 +101,6 @@ func buildRequests(tx *gorm.DB, householdID uuid.UUID, now time.Time) ([]notific
 		return nil, err
 	}
 
-	scope := membership.Scope{Household: household, Self: members[0], Partner: &members[1]}
 	var periods []model.Period
 	err = tx.Where("household_id = ? AND "+pendingCondition, householdID, now).
 		// A period that was reopened for a correction did not end unsettled.
@@ -113,7 +112,7 @@ func buildRequests(tx *gorm.DB, householdID uuid.UUID, now time.Time) ([]notific
 
 	var requests []notification.PushRequest
 	for _, unsettled := range periods {
-		if period.EndedBeforePairing(scope, unsettled) {
+		if unsettled.EndedBeforePairing {
 			continue
 		}
 		for _, member := range members {

@@ -70,9 +70,9 @@ func loadDraft(db *gorm.DB, scope membership.Scope, periodID uuid.UUID) (draft, 
 	if err != nil {
 		return draft{}, err
 	}
-	// A member who rejoined has their original joinedAt, so another pair's period can be later.
+	// Two pairs can each have been together for a part of the period.
 	isSettledByOtherPair := cycle.State == api.PeriodStateSettled && stored == nil
-	if period.EndedBeforePairing(scope, cycle) || isSettledByOtherPair {
+	if cycle.EndedBeforePairing || isSettledByOtherPair {
 		return draft{}, apperror.New(api.ErrorCodePeriodBeforePairing, "period %s ended before this pair formed", periodID)
 	}
 
