@@ -430,7 +430,8 @@ paths:
       tags: [choreTypes]
       summary: Create or update a chore type
       description: >-
-        Refuses with 409 `chore_limit_reached`.
+        Saving a deleted type lists it again. Refuses with 409 `chore_limit_reached` beyond 200
+        types; archived ones do not count.
       parameters:
         - $ref: '#/components/parameters/Id'
       requestBody:
@@ -460,6 +461,8 @@ paths:
       operationId: restoreChoreType
       tags: [choreTypes]
       summary: Restore an archived chore type
+      description: >-
+        Refuses with 409 `chore_limit_reached`.
       parameters:
         - $ref: '#/components/parameters/Id'
       responses:

@@ -19,8 +19,8 @@ import (
 )
 
 const (
-	maxChoreTypeCount = 200
-	defaultIcon       = api.ChoreIconSparkles
+	maxListedCount = 200
+	defaultIcon    = api.ChoreIconSparkles
 )
 
 // SaveChoreType creates or updates one type. A change makes a new revision, and a new value or note
@@ -83,19 +83,30 @@ func applyRequest(tx *gorm.DB, choreType model.ChoreType, request api.ChoreTypeR
 		return choreType, nil
 	}
 
-	var existing struct{ TypeCount, NextSortOrder int }
-	err := tx.Raw(`
-		SELECT count(*) AS type_count, coalesce(max(sort_order) + 1, 0) AS next_sort_order
-		FROM chore_types WHERE household_id = ? AND state <> 'deleted'`, choreType.HouseholdID).Scan(&existing).Error
-	if err != nil {
-		return model.ChoreType{}, fmt.Errorf("count chore types of household %s: %w", choreType.HouseholdID, err)
-	}
-	if existing.TypeCount >= maxChoreTypeCount {
-		return model.ChoreType{}, apperror.New(api.ErrorCodeChoreLimitReached, "a household can have at most %d chore types", maxChoreTypeCount)
+	if err := checkListedLimit(tx, choreType.HouseholdID); err != nil {
+		return model.ChoreType{}, err
 	}
 	choreType.State = model.ChoreTypeListed
-	choreType.SortOrder = existing.NextSortOrder
+	err := tx.Raw("SELECT coalesce(max(sort_order) + 1, 0) FROM chore_types WHERE household_id = ?", choreType.HouseholdID).
+		Scan(&choreType.SortOrder).Error
+	if err != nil {
+		return model.ChoreType{}, fmt.Errorf("find last sort order of household %s: %w", choreType.HouseholdID, err)
+	}
 	return choreType, nil
+}
+
+// checkListedLimit refuses one more listed type beyond the limit. Archived types do not count,
+// because a user has no way to delete one.
+func checkListedLimit(tx *gorm.DB, householdID uuid.UUID) error {
+	var listedCount int64
+	err := tx.Model(&model.ChoreType{}).Where("household_id = ? AND state = ?", householdID, model.ChoreTypeListed).Count(&listedCount).Error
+	if err != nil {
+		return fmt.Errorf("count chore types of household %s: %w", householdID, err)
+	}
+	if listedCount >= maxListedCount {
+		return apperror.New(api.ErrorCodeChoreLimitReached, "a household can have at most %d listed chore types", maxListedCount)
+	}
+	return nil
 }
 
 // saveRevision stores saved as the revision after stored, and returns the change to publish.

@@ -104,6 +104,11 @@ func (s *Service) RestoreChoreType(ctx context.Context, scope membership.Scope, 
 		if choreType.State == model.ChoreTypeDeleted {
 			return apperror.NotFound("chore type")
 		}
+		if choreType.State == model.ChoreTypeArchived {
+			if err := checkListedLimit(tx, scope.Household.ID); err != nil {
+				return err
+			}
+		}
 		if err := s.changeState(tx, scope, choreType, model.ChoreTypeListed, api.ActivityKindChoreRestored); err != nil {
 			return err
 		}
