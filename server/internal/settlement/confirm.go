@@ -136,7 +136,13 @@ func storeSettlement(tx *gorm.DB, scope membership.Scope, current draft, row mod
 	if err := tx.Create(&row).Error; err != nil {
 		return record{}, fmt.Errorf("settle period %s: %w", row.PeriodID, err)
 	}
-	stored := record{Settlement: row, DisplayStart: closed.DisplayStart, DisplayEnd: closed.DisplayEnd}
+	stored := record{
+		Settlement:   row,
+		StartDate:    closed.StartDate,
+		EndDate:      closed.EndDate,
+		DisplayStart: closed.DisplayStart,
+		DisplayEnd:   closed.DisplayEnd,
+	}
 	return stored, recordActivity(tx, scope, stored, api.ActivityKindSettlementConfirmed, now)
 }
 

@@ -115,12 +115,12 @@ func loadPay(db *gorm.DB, scope membership.Scope, cycle model.Period) (pay1, pay
 }
 
 // findPrefill returns the entered figures of the reopened settlement, or else of the pair's latest.
-// Figures from another schedule cover another length of time, so it returns nil for those.
+// It returns nil if those were entered under another schedule or for another length of time.
 func findPrefill(db *gorm.DB, scope membership.Scope, current draft) (*api.SettlementPrefill, error) {
 	source := current.reopened
 	if source == nil {
 		latest, err := findLatest(db, scope)
-		if err != nil || latest == nil || !latest.Schedule.Equal(scope.Household.Schedule) {
+		if err != nil || latest == nil || !latest.Schedule.Equal(scope.Household.Schedule) || !latest.hasLengthOf(current.period) {
 			return nil, err
 		}
 		source = latest

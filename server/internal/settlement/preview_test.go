@@ -106,6 +106,36 @@ func TestPrefillIsEmptyAfterTheScheduleChanged(t *testing.T) {
 	assert.Nil(t, p.mia.GetPreview(p.mia.ListPeriods()[0].ID).Prefill)
 }
 
+func TestPrefillIsEmptyForAWeekAfterAMonthWasSettledLate(t *testing.T) {
+	t.Parallel()
+	p := createWorkedExample(t)
+	p.mia.UpdateSettings(api.SettingsRequest{PeriodType: new(api.PeriodTypeDays), PeriodDays: new(7)})
+
+	p.mia.SettlePeriod(p.januaryID)
+
+	assert.Nil(t, p.mia.GetPreview(p.mia.ListPeriods()[0].ID).Prefill)
+}
+
+func TestPrefillIsEmptyForAMonthAfterAShortenedOne(t *testing.T) {
+	t.Parallel()
+	p := createPair(t)
+	p.mia.UpdateSettings(api.SettingsRequest{PeriodStartDay: new(15)})
+
+	p.mia.SettlePeriod(p.januaryID)
+
+	assert.Nil(t, p.mia.GetPreview(p.mia.ListPeriods()[0].ID).Prefill)
+}
+
+func TestPrefillCarriesOverBetweenPeriodsOfEqualDayCount(t *testing.T) {
+	t.Parallel()
+	p := createPair(t)
+	p.mia.UpdateSettings(api.SettingsRequest{PeriodType: new(api.PeriodTypeDays), PeriodDays: new(14)})
+
+	p.mia.SettlePeriod(p.januaryID)
+
+	assert.EqualValues(t, 200_000, p.mia.GetPreview(p.mia.ListPeriods()[0].ID).Prefill.Total)
+}
+
 func TestPrefillIsEmptyForANewPair(t *testing.T) {
 	t.Parallel()
 	p, _ := settleWorkedExample(t)

@@ -15,6 +15,8 @@ import (
 // record is a settlement with the dates of its period.
 type record struct {
 	model.Settlement
+	StartDate    civil.Date
+	EndDate      civil.Date
 	DisplayStart civil.Date
 	DisplayEnd   civil.Date
 }
@@ -28,7 +30,7 @@ func whereParty(db *gorm.DB, scope membership.Scope) *gorm.DB {
 // selectVisible selects the records that the user may see.
 func selectVisible(db *gorm.DB, scope membership.Scope) *gorm.DB {
 	return whereParty(db, scope).
-		Select("settlements.*, periods.display_start, periods.display_end").
+		Select("settlements.*, start_date, end_date, display_start, display_end").
 		Joins("JOIN periods ON periods.id = settlements.period_id")
 }
 
@@ -82,4 +84,10 @@ func (r record) orderByMembers(scope membership.Scope, value1, value2 int64) (in
 		return value1, value2
 	}
 	return value2, value1
+}
+
+// hasLengthOf reports whether the settlement's period is as long as other. All months count as equal.
+func (r record) hasLengthOf(other model.Period) bool {
+	areBothMonths := spansOneMonth(r.StartDate, r.EndDate) && spansOneMonth(other.StartDate, other.EndDate)
+	return areBothMonths || countDays(r.StartDate, r.EndDate) == countDays(other.StartDate, other.EndDate)
 }

@@ -3,6 +3,8 @@ package settlement
 import (
 	"math/big"
 
+	"cloud.google.com/go/civil"
+
 	"evenkeep/server/api"
 	"evenkeep/server/internal/model"
 )
@@ -38,11 +40,20 @@ func CalculateShares(figures Figures) (share1, share2 int64) {
 // calculatePay returns the essential cost that applies to a period. It counts the cycle's dates and
 // not its instants, so settling early does not change it.
 func calculatePay(monthlyAmount int64, cycle model.Period) int64 {
-	nextStart := cycle.EndDate.AddDays(1)
-	if cycle.PeriodType == api.PeriodTypeMonthly && nextStart.AddMonths(-1) == cycle.StartDate {
+	if cycle.PeriodType == api.PeriodTypeMonthly && spansOneMonth(cycle.StartDate, cycle.EndDate) {
 		return monthlyAmount
 	}
-	return scaleMonthlyAmount(monthlyAmount, nextStart.DaysSince(cycle.StartDate))
+	return scaleMonthlyAmount(monthlyAmount, countDays(cycle.StartDate, cycle.EndDate))
+}
+
+// spansOneMonth reports whether the inclusive dates cover exactly one calendar month.
+func spansOneMonth(start, end civil.Date) bool {
+	return end.AddDays(1).AddMonths(-1) == start
+}
+
+// countDays returns the number of days from start to end, inclusive.
+func countDays(start, end civil.Date) int {
+	return end.DaysSince(start) + 1
 }
 
 // scaleMonthlyAmount returns monthlyAmount × dayCount / 30.44, rounded.
