@@ -47,10 +47,12 @@ func (s *Service) DismissReopenRequest(ctx context.Context, scope membership.Sco
 }
 
 // ApproveReopenRequest reopens the settlement's period, with its boundaries unchanged. The next
-// confirmation of that period replaces the settlement.
+// confirmation of that period replaces the settlement. Approving again has no further effect.
 func (s *Service) ApproveReopenRequest(ctx context.Context, scope membership.Scope, id uuid.UUID) (api.Settlement, error) {
 	return s.update(ctx, scope, id, func(tx *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
 		switch {
+		case row.State == api.SettlementStateReopened:
+			return unchanged, nil
 		case row.ReopenRequestedBy == nil:
 			return unchanged, apperror.New(api.ErrorCodeReopenNotRequested, "settlement %s has no pending request to reopen", id)
 		case *row.ReopenRequestedBy == scope.Self.UserID:

@@ -165,6 +165,30 @@ func TestLeavingDuringACorrectionLetsTheEarlierSettlementStand(t *testing.T) {
 	assert.Equal(t, api.PeriodStateSettled, p.mia.ListPeriods()[1].State)
 }
 
+func TestCancelledCorrectionKeepsItsStoredFigures(t *testing.T) {
+	t.Parallel()
+	p, settlement := settleWorkedExample(t)
+	p.mia.ReopenSettlement(settlement.ID, p.ken)
+	p.mia.LogChoreAt("Cooking", 1, apitest.StartTime)
+
+	p.ken.LeaveHousehold()
+
+	settlement.CanRequestReopen = false
+	assert.Equal(t, settlement, p.mia.GetSettlement(settlement.ID))
+}
+
+func TestCancelledCorrectionKeepsAnAddedEntryReadOnly(t *testing.T) {
+	t.Parallel()
+	p, settlement := settleWorkedExample(t)
+	p.mia.ReopenSettlement(settlement.ID, p.ken)
+	entry := p.mia.LogChoreAt("Cooking", 1, apitest.StartTime)
+
+	p.ken.LeaveHousehold()
+
+	entry.PeriodSettled = true
+	assert.Equal(t, entry, p.mia.GetEntry(entry.ID))
+}
+
 func TestDeletingAnAccountDuringACorrectionLetsTheEarlierSettlementStand(t *testing.T) {
 	t.Parallel()
 	p, settlement := settleWorkedExample(t)

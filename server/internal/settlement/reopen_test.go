@@ -101,6 +101,17 @@ func TestApprovalRequiresARequest(t *testing.T) {
 	p.ken.ApproveReopenRequest(settlement.ID).RequireError(http.StatusConflict, api.ErrorCodeReopenNotRequested)
 }
 
+func TestRepeatedApprovalChangesNothing(t *testing.T) {
+	t.Parallel()
+	p, settlement := settleWorkedExample(t)
+	p.mia.ReopenSettlement(settlement.ID, p.ken)
+	p.server.Events.Take()
+
+	p.ken.ApproveReopenRequest(settlement.ID).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, p.server.Events.Take().Changes)
+}
+
 func TestPartnerCanDeclineAReopenRequest(t *testing.T) {
 	t.Parallel()
 	p, settlement := settleWorkedExample(t)
