@@ -81,7 +81,7 @@ func CreateHousehold(ctx context.Context, dependencies app.Dependencies, options
 		h.db = tx.Session(&gorm.Session{DisableNestedTransaction: true})
 		dependencies.DB, dependencies.Clock, dependencies.Events = h.db, h.clock, discardedEvents{}
 		h.services = app.NewServices(dependencies)
-		return h.replay(ctx)
+		return h.replaySteps(ctx)
 	})
 	return h.users, err
 }
@@ -103,7 +103,7 @@ func (h *history) addStep(at time.Time, run func(ctx context.Context) error) {
 	h.steps = append(h.steps, step{at: at, run: run})
 }
 
-func (h *history) replay(ctx context.Context) error {
+func (h *history) replaySteps(ctx context.Context) error {
 	slices.SortStableFunc(h.steps, func(first, second step) int { return first.at.Compare(second.at) })
 	for _, current := range h.steps {
 		h.clock.Advance(current.at.Sub(h.clock.Now()))
@@ -127,7 +127,7 @@ type text struct {
 	english, japanese string
 }
 
-func (h *history) translate(value text) string {
+func (h *history) translateText(value text) string {
 	if h.Locale == api.LocaleJa {
 		return value.japanese
 	}

@@ -22,9 +22,9 @@ func (h *history) planSettlements() {
 
 	transfer := h.planSettlement(2, mia, func(request *api.SettleRequest) {
 		request.BudgetItems = &[]api.BudgetItem{
-			{Label: h.translate(text{"Rent", "家賃"}), Amount: 145_000, PaidBy: &h.users[mia].ID},
-			{Label: h.translate(text{"Groceries", "食費"}), Amount: 43_000, PaidBy: &h.users[ken].ID},
-			{Label: h.translate(text{"Power and water", "水道光熱費"}), Amount: 12_000, PaidBy: &h.users[ken].ID},
+			{Label: h.translateText(text{"Rent", "家賃"}), Amount: 145_000, PaidBy: &h.users[mia].ID},
+			{Label: h.translateText(text{"Groceries", "食費"}), Amount: 43_000, PaidBy: &h.users[ken].ID},
+			{Label: h.translateText(text{"Power and water", "水道光熱費"}), Amount: 12_000, PaidBy: &h.users[ken].ID},
 		}
 	})
 	transfer.planPaid(1, ken)
@@ -48,12 +48,12 @@ type monthSettlement struct {
 // planSettlement schedules the confirmation of a month for the second evening of the next.
 func (h *history) planSettlement(monthIndex, memberIndex int, edit func(*api.SettleRequest)) *monthSettlement {
 	month := &monthSettlement{history: h, settledAt: h.getInstant(h.firstDay.AddMonths(monthIndex+1).AddDays(1), 21, 15)}
-	h.addStep(month.settledAt, func(ctx context.Context) error { return month.confirm(ctx, memberIndex, edit) })
+	h.addStep(month.settledAt, func(ctx context.Context) error { return month.settleDuePeriod(ctx, memberIndex, edit) })
 	return month
 }
 
-// confirm settles the period that Home shows as due.
-func (m *monthSettlement) confirm(ctx context.Context, memberIndex int, edit func(*api.SettleRequest)) error {
+// settleDuePeriod settles the period that Home shows as due.
+func (m *monthSettlement) settleDuePeriod(ctx context.Context, memberIndex int, edit func(*api.SettleRequest)) error {
 	scope := m.scopes[memberIndex]
 	home, err := m.services.Entries.GetHome(ctx, scope, nil)
 	if err != nil {
@@ -88,5 +88,7 @@ func (m *monthSettlement) planCorrection(daysLater, memberIndex int) {
 		_, err := m.services.Settlements.ApproveReopenRequest(ctx, m.scopes[1-memberIndex], m.current.ID)
 		return err
 	})
-	m.addStep(correctedAt, func(ctx context.Context) error { return m.confirm(ctx, memberIndex, func(*api.SettleRequest) {}) })
+	m.addStep(correctedAt, func(ctx context.Context) error {
+		return m.settleDuePeriod(ctx, memberIndex, func(*api.SettleRequest) {})
+	})
 }

@@ -15,7 +15,7 @@ var displayNames = [2]text{mia: {"Mia", "美咲"}, ken: {"Ken", "健太"}}
 // planSetup schedules the first morning, on which the two pair up and agree on their values.
 func (h *history) planSetup() {
 	h.addStep(h.getInstant(h.firstDay, 9, 0), h.signUp)
-	h.addStep(h.getInstant(h.firstDay, 9, 5), h.pair)
+	h.addStep(h.getInstant(h.firstDay, 9, 5), h.pairUsers)
 	h.addStep(h.getInstant(h.firstDay, 9, 20), h.saveChoreTypes)
 	h.addStep(h.getInstant(h.firstDay, 9, 35), h.saveEssentialCosts)
 	h.addStep(h.getInstant(h.firstDay, 9, 50), h.acceptAgreements)
@@ -26,7 +26,7 @@ func (h *history) signUp(ctx context.Context) error {
 		session, err := h.services.Accounts.SignUp(ctx, api.SignUpRequest{
 			Email:       email,
 			Password:    Password,
-			DisplayName: h.translate(displayNames[memberIndex]),
+			DisplayName: h.translateText(displayNames[memberIndex]),
 			Locale:      &h.Locale,
 		})
 		if err != nil {
@@ -37,7 +37,7 @@ func (h *history) signUp(ctx context.Context) error {
 	return nil
 }
 
-func (h *history) pair(ctx context.Context) error {
+func (h *history) pairUsers(ctx context.Context) error {
 	household, err := h.services.Households.CreateHousehold(ctx, h.users[mia].ID, api.CreateHouseholdRequest{
 		Currency:       h.Currency,
 		CurrencyDigits: h.CurrencyDigits,
@@ -78,8 +78,8 @@ func (h *history) saveChoreTypes(ctx context.Context) error {
 
 func (h *history) saveChoreType(ctx context.Context, memberIndex int, id uuid.UUID, routine *choreRoutine, unitValue int64) (err error) {
 	h.choreTypes[routine], err = h.services.Chores.SaveChoreType(ctx, h.scopes[memberIndex], id, api.ChoreTypeRequest{
-		Name:         h.translate(routine.name),
-		Note:         h.translate(routine.note),
+		Name:         h.translateText(routine.name),
+		Note:         h.translateText(routine.note),
 		Icon:         &routine.icon,
 		IntervalDays: routine.intervalDays,
 		UnitValue:    unitValue,
@@ -89,14 +89,14 @@ func (h *history) saveChoreType(ctx context.Context, memberIndex int, id uuid.UU
 }
 
 func (h *history) saveEssentialCosts(ctx context.Context) error {
-	phonePlan := h.translate(text{"Phone plan", "スマホ代"})
+	phonePlan := h.translateText(text{"Phone plan", "スマホ代"})
 	costs := []api.EssentialCost{
 		{UserID: h.users[mia].ID, Items: []api.CostItem{
-			{Label: h.translate(text{"Transit pass", "通勤定期"}), Amount: 12_000},
+			{Label: h.translateText(text{"Transit pass", "通勤定期"}), Amount: 12_000},
 			{Label: phonePlan, Amount: 6_000},
 		}},
 		{UserID: h.users[ken].ID, Items: []api.CostItem{
-			{Label: h.translate(text{"Student loan", "奨学金の返済"}), Amount: 11_000},
+			{Label: h.translateText(text{"Student loan", "奨学金の返済"}), Amount: 11_000},
 			{Label: phonePlan, Amount: 5_000},
 		}},
 	}

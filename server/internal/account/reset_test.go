@@ -83,7 +83,7 @@ func TestResetCodeExpires(t *testing.T) {
 	confirmReset(server, mia.Email, code).RequireError(http.StatusBadRequest, api.ErrorCodeResetCodeInvalid)
 }
 
-func TestResetCodeIsVoidAfterFiveWrongAttempts(t *testing.T) {
+func TestResetCodeIsInvalidAfterFiveWrongAttempts(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	mia := server.SignUp("Mia")
@@ -118,7 +118,7 @@ func TestResetCodeBelongsToOneAccount(t *testing.T) {
 	response.RequireError(http.StatusBadRequest, api.ErrorCodeResetCodeInvalid)
 }
 
-func TestChangeEmailVoidsResetCode(t *testing.T) {
+func TestChangeEmailInvalidatesResetCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	mia := server.SignUp("Mia")

@@ -12,7 +12,7 @@ import (
 	"evenkeep/server/internal/apitest"
 )
 
-func agree(client *apitest.Client, agreement api.Agreement) *apitest.Response {
+func acceptAgreement(client *apitest.Client, agreement api.Agreement) *apitest.Response {
 	return client.Post("/agreements/"+agreement.ID.String()+"/agree", nil)
 }
 
@@ -124,7 +124,7 @@ func TestPreviousValueIsLastAgreedValue(t *testing.T) {
 	t.Parallel()
 	mia, ken := apitest.NewServer(t).CreatePairedHousehold()
 	setDishesValue(mia, 150)
-	agree(ken, getOnlyAgreement(t, ken)).RequireStatus(http.StatusNoContent)
+	acceptAgreement(ken, getOnlyAgreement(t, ken)).RequireStatus(http.StatusNoContent)
 
 	setDishesValue(mia, 500)
 	setDishesValue(mia, 400)
@@ -158,8 +158,8 @@ func TestAgreeingTwiceIsRecordedOnce(t *testing.T) {
 	setDishesValue(mia, 200)
 	pending := getOnlyAgreement(t, ken)
 
-	agree(ken, pending).RequireStatus(http.StatusNoContent)
-	agree(ken, pending).RequireStatus(http.StatusNoContent)
+	acceptAgreement(ken, pending).RequireStatus(http.StatusNoContent)
+	acceptAgreement(ken, pending).RequireStatus(http.StatusNoContent)
 
 	assert.Empty(t, mia.ListAgreements())
 	assert.Equal(t, []api.ActivityKind{api.ActivityKindChangeAgreed, api.ActivityKindChoreChanged}, mia.ListActivityKinds()[:2])
@@ -170,7 +170,7 @@ func TestAgreeRejectsOwnChange(t *testing.T) {
 	mia, _ := apitest.NewServer(t).CreatePairedHousehold()
 	setDishesValue(mia, 200)
 
-	agree(mia, getOnlyAgreement(t, mia)).RequireError(http.StatusForbidden, api.ErrorCodeOwnAction)
+	acceptAgreement(mia, getOnlyAgreement(t, mia)).RequireError(http.StatusForbidden, api.ErrorCodeOwnAction)
 }
 
 func TestAgreeRejectsOutdatedChange(t *testing.T) {
@@ -180,7 +180,7 @@ func TestAgreeRejectsOutdatedChange(t *testing.T) {
 	outdated := getOnlyAgreement(t, ken)
 	setDishesValue(mia, 900)
 
-	agree(ken, outdated).RequireError(http.StatusConflict, api.ErrorCodeAgreementOutdated)
+	acceptAgreement(ken, outdated).RequireError(http.StatusConflict, api.ErrorCodeAgreementOutdated)
 }
 
 func TestAgreementIsHiddenOnlyWhileChoreIsRemoved(t *testing.T) {

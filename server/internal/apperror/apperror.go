@@ -37,7 +37,7 @@ func (e *Error) WithField(field string) *Error {
 	return &copied
 }
 
-// Invalid returns validation_failed for field. The message reads on from the field's name.
+// Invalid returns validation_failed for field. The message is prefixed with field.
 func Invalid(field, format string, args ...any) *Error {
 	return New(api.ErrorCodeValidationFailed, "%s %s", field, fmt.Sprintf(format, args...)).WithField(field)
 }

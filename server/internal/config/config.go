@@ -22,7 +22,7 @@ type Config struct {
 	// SessionLifetime counts from sign-in or the latest refresh.
 	SessionLifetime time.Duration `env:"SESSION_LIFETIME" envDefault:"2160h"`
 	BcryptCost      int           `env:"BCRYPT_COST" envDefault:"11"`
-	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For is believed.
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For is trusted.
 	TrustedProxies  []string      `env:"TRUSTED_PROXIES"`
 	RequestTimeout  time.Duration `env:"REQUEST_TIMEOUT" envDefault:"10s"`
 	ShutdownTimeout time.Duration `env:"SHUTDOWN_TIMEOUT" envDefault:"15s"`

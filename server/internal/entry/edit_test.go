@@ -26,7 +26,7 @@ func setDoneAt(doneAt time.Time) func(*api.EntryRequest) {
 	return func(request *api.EntryRequest) { request.DoneAt = doneAt }
 }
 
-func deleteAt(client *apitest.Client, entry api.Entry, updatedAt time.Time) api.Entry {
+func deleteEntryAt(client *apitest.Client, entry api.Entry, updatedAt time.Time) api.Entry {
 	path := "/entries/" + entry.ID.String() + "?updatedAt=" + updatedAt.Format(time.RFC3339Nano)
 	return apitest.Decode[api.Entry](client.Delete(path, nil), http.StatusOK)
 }
@@ -84,7 +84,7 @@ func TestEarlierOrEqualWriteKeepsStoredEntry(t *testing.T) {
 
 	for _, updatedAt := range []time.Time{entry.UpdatedAt, entry.UpdatedAt.Add(-time.Second)} {
 		assert.Equal(t, entry, apitest.Decode[api.Entry](mia.EditEntry(entry, setQuantityAt(5, updatedAt)), http.StatusOK))
-		assert.Equal(t, entry, deleteAt(mia, entry, updatedAt))
+		assert.Equal(t, entry, deleteEntryAt(mia, entry, updatedAt))
 	}
 }
 
@@ -171,7 +171,7 @@ func TestRepeatedWritesAfterSettlementSendNoSecondPush(t *testing.T) {
 	sendWrites := func() []event.Change {
 		server.Events.Take()
 		mia.EditEntry(edited, setQuantityAt(2, future)).RequireStatus(http.StatusOK)
-		deleteAt(mia, deleted, future)
+		deleteEntryAt(mia, deleted, future)
 		return server.Events.Take().Pushes()
 	}
 	pushes := sendWrites()

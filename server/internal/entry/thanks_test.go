@@ -11,7 +11,7 @@ import (
 	"evenkeep/server/internal/apitest"
 )
 
-func thank(client *apitest.Client, entry api.Entry) *apitest.Response {
+func thankEntry(client *apitest.Client, entry api.Entry) *apitest.Response {
 	return client.Post("/entries/"+entry.ID.String()+"/thanks", nil)
 }
 
@@ -21,7 +21,7 @@ func TestThanksChangesOnlyThanked(t *testing.T) {
 	entry := mia.LogChore("Dishes", 1)
 	expectedHome := mia.GetHome()
 
-	thank(ken, entry).RequireStatus(http.StatusOK)
+	thankEntry(ken, entry).RequireStatus(http.StatusOK)
 
 	expectedHome.Entries[0].Thanked = true
 	assert.Equal(t, expectedHome, mia.GetHome())
@@ -34,8 +34,8 @@ func TestRepeatedThanksSendsOnePush(t *testing.T) {
 	entry := mia.LogChore("Dishes", 1)
 	server.Events.Take()
 
-	thank(ken, entry).RequireStatus(http.StatusOK)
-	thank(ken, entry).RequireStatus(http.StatusOK)
+	thankEntry(ken, entry).RequireStatus(http.StatusOK)
+	thankEntry(ken, entry).RequireStatus(http.StatusOK)
 
 	pushes := server.Events.Take().Pushes()
 	require.Len(t, pushes, 1)
@@ -46,7 +46,7 @@ func TestThanksSurvivesEdit(t *testing.T) {
 	t.Parallel()
 	mia, ken := apitest.NewServer(t).CreatePairedHousehold()
 	entry := mia.LogChore("Dishes", 1)
-	thank(ken, entry).RequireStatus(http.StatusOK)
+	thankEntry(ken, entry).RequireStatus(http.StatusOK)
 
 	mia.EditEntry(entry, setQuantity(3)).RequireStatus(http.StatusOK)
 
@@ -59,14 +59,14 @@ func TestThanksIsAllowedInSettledPeriod(t *testing.T) {
 	entry := mia.LogChore("Dishes", 1)
 	mia.SettlePeriod(entry.PeriodID)
 
-	thank(ken, entry).RequireStatus(http.StatusOK)
+	thankEntry(ken, entry).RequireStatus(http.StatusOK)
 }
 
 func TestThanksRejectsOwnEntry(t *testing.T) {
 	t.Parallel()
 	mia, _ := apitest.NewServer(t).CreatePairedHousehold()
 
-	thank(mia, mia.LogChore("Dishes", 1)).RequireError(http.StatusForbidden, api.ErrorCodeOwnAction)
+	thankEntry(mia, mia.LogChore("Dishes", 1)).RequireError(http.StatusForbidden, api.ErrorCodeOwnAction)
 }
 
 func TestThanksRejectsFormerMemberEntry(t *testing.T) {
@@ -75,5 +75,5 @@ func TestThanksRejectsFormerMemberEntry(t *testing.T) {
 	entry := ken.LogChore("Dishes", 1)
 	ken.LeaveHousehold()
 
-	thank(mia, entry).RequireError(http.StatusConflict, api.ErrorCodePartnerRequired)
+	thankEntry(mia, entry).RequireError(http.StatusConflict, api.ErrorCodePartnerRequired)
 }

@@ -29,7 +29,7 @@ func isNewWrite(stored model.Entry, updatedAt time.Time) bool {
 }
 
 // stampWrite sets the entry's updatedAt. A future one is clamped to now, so that a phone with a
-// fast clock cannot outrank later edits.
+// fast clock cannot win over later edits.
 func stampWrite(entry *model.Entry, updatedAt, now time.Time) {
 	updatedAt = normalizeTime(updatedAt)
 	if updatedAt.After(now) {

@@ -26,7 +26,7 @@ var pushKindsByEventType = map[api.EventType]api.PushKind{
 	api.EventTypeEntryThanked: api.PushKindThanks,
 }
 
-// writeResult is the entry after a write. eventType is empty if the partner has nothing to learn.
+// writeResult is the entry after a write. eventType is empty if nothing visible changed.
 type writeResult struct {
 	row       entryRow
 	eventType api.EventType
@@ -80,7 +80,7 @@ func (s *Service) DeleteEntry(ctx context.Context, scope membership.Scope, id uu
 	return toResponse(result.row), err
 }
 
-// commitWrite runs write under the household lock, and tells the partner after the commit.
+// commitWrite runs write under the household lock, and publishes its change after the commit.
 func (s *Service) commitWrite(ctx context.Context, scope membership.Scope, write func(*gorm.DB, membership.Scope) (writeResult, error)) (writeResult, error) {
 	var result writeResult
 	err := membership.Transact(ctx, s.db, scope, func(tx *gorm.DB, lockedScope membership.Scope) (err error) {
@@ -129,7 +129,7 @@ func editEntry(tx *gorm.DB, scope membership.Scope, stored entryRow, request api
 }
 
 // checkWrite reports whether a write to stored applies. One that was already applied, or has been
-// overtaken, is no error even after the period was settled.
+// superseded, is no error even after the period was settled.
 func checkWrite(scope membership.Scope, stored entryRow, updatedAt time.Time) (bool, error) {
 	switch {
 	case !stored.isAuthoredBy(scope.Self):

@@ -33,11 +33,11 @@ var newestEntryFirst = paging.Order[entryRow]{
 
 // WriteEntries writes the household's entries to output, newest first, without the deleted ones.
 func (s *Service) WriteEntries(ctx context.Context, scope membership.Scope, locale api.Locale, output io.Writer) error {
-	cells, err := s.loadFormatter(ctx, scope, locale)
+	cellFormatter, err := s.loadFormatter(ctx, scope, locale)
 	if err != nil {
 		return err
 	}
-	return writeFile(output, cells.labels.entryHeader, func(page paging.Request) ([][]string, *string, error) {
+	return writeFile(output, cellFormatter.labels.entryHeader, func(page paging.Request) ([][]string, *string, error) {
 		query := s.db.WithContext(ctx).Table("entries").
 			Select(`entries.id, user_id, done_at, quantity, value_snapshot, display_start, display_end,
 				(SELECT name FROM chore_types WHERE id = chore_type_id) AS chore_name`).
@@ -49,7 +49,7 @@ func (s *Service) WriteEntries(ctx context.Context, scope membership.Scope, loca
 		}
 		rows := make([][]string, len(entries))
 		for index, entry := range entries {
-			rows[index] = cells.formatEntry(entry)
+			rows[index] = cellFormatter.formatEntry(entry)
 		}
 		return rows, nextCursor, nil
 	})

@@ -25,11 +25,11 @@ type settlementPart struct {
 // WriteSettlements writes the user's settlements to output, last confirmed first, with one row for
 // each partner.
 func (s *Service) WriteSettlements(ctx context.Context, scope membership.Scope, locale api.Locale, output io.Writer) error {
-	cells, err := s.loadFormatter(ctx, scope, locale)
+	cellFormatter, err := s.loadFormatter(ctx, scope, locale)
 	if err != nil {
 		return err
 	}
-	return writeFile(output, cells.labels.settlementHeader, func(page paging.Request) ([][]string, *string, error) {
+	return writeFile(output, cellFormatter.labels.settlementHeader, func(page paging.Request) ([][]string, *string, error) {
 		list, err := s.settlements.ListSettlements(ctx, scope, page)
 		if err != nil {
 			return nil, nil, err
@@ -37,7 +37,7 @@ func (s *Service) WriteSettlements(ctx context.Context, scope membership.Scope, 
 		var rows [][]string
 		for _, item := range list.Items {
 			for _, part := range listParts(item) {
-				rows = append(rows, cells.formatSettlementPart(item, part))
+				rows = append(rows, cellFormatter.formatSettlementPart(item, part))
 			}
 		}
 		return rows, list.NextCursor, nil

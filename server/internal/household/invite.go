@@ -49,7 +49,7 @@ func replaceInvite(tx *gorm.DB, household *model.Household, now time.Time) error
 		}
 		household.InviteCode = &code
 		household.InviteExpiresAt = new(now.Add(inviteLifetime))
-		// The nested transaction is a savepoint, which lets tx go on after a duplicate code.
+		// The nested transaction is a savepoint, which lets tx continue after a duplicate code.
 		err = tx.Transaction(func(tx *gorm.DB) error { return saveInvite(tx, household) })
 		if !errors.Is(err, gorm.ErrDuplicatedKey) {
 			return err

@@ -18,11 +18,11 @@ func getInviteCode(client *apitest.Client) string {
 	return *client.GetAccount().Household.InviteCode
 }
 
-func join(client *apitest.Client, code string) *apitest.Response {
+func joinHousehold(client *apitest.Client, code string) *apitest.Response {
 	return client.Post("/households/join", api.JoinHouseholdRequest{InviteCode: code})
 }
 
-func joinInstead(client *apitest.Client, code string) *apitest.Response {
+func leaveAndJoinHousehold(client *apitest.Client, code string) *apitest.Response {
 	return client.Post("/households/join", api.JoinHouseholdRequest{InviteCode: code, LeaveCurrentHousehold: new(true)})
 }
 
@@ -31,14 +31,14 @@ func TestJoinSharesHouseholdAndClearsCode(t *testing.T) {
 	server := apitest.NewServer(t)
 	mia, ken := server.CreateLoneMember(), server.SignUp("Ken")
 
-	joined := apitest.Decode[api.Household](join(ken, getInviteCode(mia)), http.StatusOK)
+	joined := apitest.Decode[api.Household](joinHousehold(ken, getInviteCode(mia)), http.StatusOK)
 
 	assert.Equal(t, []uuid.UUID{mia.UserID, ken.UserID}, joined.MemberIds)
 	assert.Nil(t, joined.InviteCode)
 	assert.Equal(t, &joined, mia.GetAccount().Household)
 }
 
-func TestJoinTellsInviter(t *testing.T) {
+func TestJoinPublishesHouseholdChange(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
@@ -55,12 +55,12 @@ func TestJoinAcceptsCodeAsTyped(t *testing.T) {
 	server := apitest.NewServer(t)
 	code := getInviteCode(server.CreateLoneMember())
 
-	join(server.SignUp("Ken"), strings.ToLower(code[:3]+" - "+code[3:])).RequireStatus(http.StatusOK)
+	joinHousehold(server.SignUp("Ken"), strings.ToLower(code[:3]+" - "+code[3:])).RequireStatus(http.StatusOK)
 }
 
 func TestJoinRejectsMalformedCode(t *testing.T) {
 	t.Parallel()
-	join(apitest.NewServer(t).SignUp("Ken"), "ABC12").RequireInvalidField("inviteCode")
+	joinHousehold(apitest.NewServer(t).SignUp("Ken"), "ABC12").RequireInvalidField("inviteCode")
 }
 
 func TestJoinRejectsExpiredCode(t *testing.T) {
@@ -69,7 +69,7 @@ func TestJoinRejectsExpiredCode(t *testing.T) {
 	code, ken := getInviteCode(server.CreateLoneMember()), server.SignUp("Ken")
 	server.Clock.Advance(24 * time.Hour)
 
-	refusal := join(ken, code).RequireError(http.StatusConflict, api.ErrorCodeInviteExpired)
+	refusal := joinHousehold(ken, code).RequireError(http.StatusConflict, api.ErrorCodeInviteExpired)
 
 	assert.Equal(t, "Code expired", refusal.Message)
 	assert.Nil(t, ken.GetAccount().Household)
@@ -79,10 +79,10 @@ func TestJoinRejectsOwnCode(t *testing.T) {
 	t.Parallel()
 	mia := apitest.NewServer(t).CreateLoneMember()
 
-	joinInstead(mia, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeInviteOwn)
+	leaveAndJoinHousehold(mia, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeInviteOwn)
 }
 
-func TestRenewInviteVoidsPreviousCode(t *testing.T) {
+func TestRenewInviteInvalidatesPreviousCode(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	mia := server.CreateLoneMember()
@@ -90,7 +90,7 @@ func TestRenewInviteVoidsPreviousCode(t *testing.T) {
 
 	mia.Post("/households/invite", nil).RequireStatus(http.StatusOK)
 
-	join(server.SignUp("Ken"), previousCode).RequireError(http.StatusNotFound, api.ErrorCodeInviteNotFound)
+	joinHousehold(server.SignUp("Ken"), previousCode).RequireError(http.StatusNotFound, api.ErrorCodeInviteNotFound)
 }
 
 func TestRenewInviteRejectsFullHousehold(t *testing.T) {
@@ -108,7 +108,7 @@ func TestOneOfSimultaneousJoinsSucceeds(t *testing.T) {
 	var requests []func() *apitest.Response
 	for range 4 {
 		joiner := server.SignUp("Joiner")
-		requests = append(requests, func() *apitest.Response { return join(joiner, code) })
+		requests = append(requests, func() *apitest.Response { return joinHousehold(joiner, code) })
 	}
 
 	responses := apitest.RunConcurrently(requests...)
@@ -122,7 +122,7 @@ func TestJoinRejectsLoneMemberWhoDidNotAgreeToLeave(t *testing.T) {
 	server := apitest.NewServer(t)
 	mia, ken := server.CreateLoneMember(), server.CreateLoneMember()
 
-	join(ken, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeAlreadyInHousehold)
+	joinHousehold(ken, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeAlreadyInHousehold)
 }
 
 func TestJoinInsteadDeletesOwnHousehold(t *testing.T) {
@@ -131,7 +131,7 @@ func TestJoinInsteadDeletesOwnHousehold(t *testing.T) {
 	mia, ken := server.CreateLoneMember(), server.CreateLoneMember()
 	ownHouseholdID := ken.LogChore("Dishes", 1).HouseholdID
 
-	joinInstead(ken, getInviteCode(mia)).RequireStatus(http.StatusOK)
+	leaveAndJoinHousehold(ken, getInviteCode(mia)).RequireStatus(http.StatusOK)
 
 	assert.NotContains(t, server.DumpDatabase(), ownHouseholdID.String())
 }
@@ -142,7 +142,7 @@ func TestRefusedJoinInsteadKeepsOwnHousehold(t *testing.T) {
 	mia, ken := server.CreateLoneMember(), server.CreateLoneMember()
 	server.Clock.Advance(24 * time.Hour)
 
-	joinInstead(ken, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeInviteExpired)
+	leaveAndJoinHousehold(ken, getInviteCode(mia)).RequireError(http.StatusConflict, api.ErrorCodeInviteExpired)
 
 	assert.NotNil(t, ken.GetAccount().Household)
 }
@@ -152,7 +152,7 @@ func TestJoinInsteadRejectsPairedMember(t *testing.T) {
 	server := apitest.NewServer(t)
 	_, ken := server.CreatePairedHousehold()
 
-	joinInstead(ken, getInviteCode(server.CreateLoneMember())).RequireError(http.StatusConflict, api.ErrorCodeAlreadyInHousehold)
+	leaveAndJoinHousehold(ken, getInviteCode(server.CreateLoneMember())).RequireError(http.StatusConflict, api.ErrorCodeAlreadyInHousehold)
 }
 
 func TestUsersWhoJoinEachOtherShareOneHousehold(t *testing.T) {
@@ -162,8 +162,8 @@ func TestUsersWhoJoinEachOtherShareOneHousehold(t *testing.T) {
 	miaCode, kenCode := getInviteCode(mia), getInviteCode(ken)
 
 	responses := apitest.RunConcurrently(
-		func() *apitest.Response { return joinInstead(mia, kenCode) },
-		func() *apitest.Response { return joinInstead(ken, miaCode) },
+		func() *apitest.Response { return leaveAndJoinHousehold(mia, kenCode) },
+		func() *apitest.Response { return leaveAndJoinHousehold(ken, miaCode) },
 	)
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusNotFound}, apitest.ListStatuses(responses))

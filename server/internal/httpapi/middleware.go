@@ -90,8 +90,8 @@ func limitDuration(operations operationIndex, requestTimeout time.Duration) gin.
 	}
 }
 
-// authenticate requires a session and a household, unless the operation declares otherwise.
-func authenticate(operations operationIndex, accounts *account.Service) gin.HandlerFunc {
+// authenticateRequest requires a session and a household, unless the operation declares otherwise.
+func authenticateRequest(operations operationIndex, accounts *account.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		operation := operations.getOperation(c)
 		if isPublic := operation.Security != nil && len(*operation.Security) == 0; isPublic {
@@ -115,7 +115,7 @@ func authenticate(operations operationIndex, accounts *account.Service) gin.Hand
 	}
 }
 
-// getGinContext returns a handler's first argument as what it is. Gin reuses that value for later
+// getGinContext asserts the type of a handler's first argument. Gin reuses that value for later
 // requests, so it must never reach a service.
 func getGinContext(c context.Context) *gin.Context {
 	return c.(*gin.Context)

@@ -84,7 +84,7 @@ func NewRouter(config config.Config, db *gorm.DB, clock clock.Clock, logger *slo
 
 	routes := engine.Group("",
 		limitDuration(operations, config.RequestTimeout),
-		authenticate(operations, services.Accounts),
+		authenticateRequest(operations, services.Accounts),
 		validateRequest(operations),
 	)
 	strictHandler := api.NewStrictHandlerWithOptions(&handlers{Services: services, db: db}, nil, api.StrictGinServerOptions{

@@ -80,7 +80,7 @@ func validateBody(c *gin.Context, requestBody *openapi3.RequestBody) error {
 
 	encoded, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
 	if err != nil {
-		// Not a refusal: a client keeps and retries a write whose upload broke off.
+		// Not a refusal: a client keeps and retries a write whose upload was interrupted.
 		return err
 	}
 	encoded, err = cleanJSON(encoded, mediaType.Schema.Value)

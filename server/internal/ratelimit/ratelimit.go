@@ -49,13 +49,13 @@ func NewLimiter(db *gorm.DB, clock clock.Clock, config config.Config) *Limiter {
 // CountAttempt counts one attempt for the client's address and one for account, which is an email
 // or a user id. It returns rate_limited if either is over its limit.
 func (l *Limiter) CountAttempt(ctx context.Context, action Action, address, account string) error {
-	if err := l.increment(ctx, string(action)+" address "+normalizeAddress(address), l.limits.PerAddress); err != nil {
+	if err := l.incrementCounter(ctx, string(action)+" address "+normalizeAddress(address), l.limits.PerAddress); err != nil {
 		return err
 	}
-	return l.increment(ctx, string(action)+" account "+account, l.limits.PerAccount)
+	return l.incrementCounter(ctx, string(action)+" account "+account, l.limits.PerAccount)
 }
 
-func (l *Limiter) increment(ctx context.Context, key string, limit int) error {
+func (l *Limiter) incrementCounter(ctx context.Context, key string, limit int) error {
 	// The table holds hashes, so it reveals no email or address.
 	keyHash := hmac.New(sha256.New, l.hashKey)
 	keyHash.Write([]byte(key))

@@ -38,14 +38,14 @@ func calculateBalance(row model.Settlement) balance {
 // findTransfer returns the one payment between the partners that settles both parts of row. It
 // returns nil if nothing is outstanding, or if money has to pass through the joint budget.
 func findTransfer(row model.Settlement) *api.Transfer {
-	due := calculateBalance(row)
+	amounts := calculateBalance(row)
 	switch {
-	case due.jointAmount != 0, due.outstanding[0] != -due.outstanding[1], due.outstanding[0] == 0:
+	case amounts.jointAmount != 0, amounts.outstanding[0] != -amounts.outstanding[1], amounts.outstanding[0] == 0:
 		return nil
-	case due.outstanding[0] > 0:
-		return &api.Transfer{FromUserID: row.User1ID, ToUserID: row.User2ID, Amount: due.outstanding[0]}
+	case amounts.outstanding[0] > 0:
+		return &api.Transfer{FromUserID: row.User1ID, ToUserID: row.User2ID, Amount: amounts.outstanding[0]}
 	default:
-		return &api.Transfer{FromUserID: row.User2ID, ToUserID: row.User1ID, Amount: due.outstanding[1]}
+		return &api.Transfer{FromUserID: row.User2ID, ToUserID: row.User1ID, Amount: amounts.outstanding[1]}
 	}
 }
 

@@ -84,10 +84,10 @@ func TestEachPartnerEndsUpPayingTheirShareThroughRepeatedCorrections(t *testing.
 	rapid.Check(t, func(t *rapid.T) {
 		row, debits := drawCorrectedSettlement(t)
 
-		due := calculateBalance(row)
+		amounts := calculateBalance(row)
 
-		assert.Equal(t, row.Share1, debits[0]+due.itemsPaid[0]+due.outstanding[0])
-		assert.Equal(t, row.Share2, debits[1]+due.itemsPaid[1]+due.outstanding[1])
+		assert.Equal(t, row.Share1, debits[0]+amounts.itemsPaid[0]+amounts.outstanding[0])
+		assert.Equal(t, row.Share2, debits[1]+amounts.itemsPaid[1]+amounts.outstanding[1])
 	})
 }
 

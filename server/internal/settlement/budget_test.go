@@ -99,7 +99,7 @@ func TestPaidMarkOnATransferCountsForBoth(t *testing.T) {
 	assert.Equal(t, marked.PaidAt1, marked.PaidAt2)
 }
 
-func TestRepeatedPaidMarkIsAnnouncedOnceWithoutAPush(t *testing.T) {
+func TestRepeatedPaidMarkIsPublishedOnceWithoutAPush(t *testing.T) {
 	t.Parallel()
 	p, settlement := settleWorkedExample(t)
 

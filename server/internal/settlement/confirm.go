@@ -55,7 +55,7 @@ func (s *Service) SettlePeriod(
 		return api.Settlement{}, false, err
 	}
 	if created {
-		s.announce(ctx, scope, response.ID, api.ActivityKindSettlementConfirmed)
+		s.publishChange(ctx, scope, response.ID, api.ActivityKindSettlementConfirmed)
 	}
 	return response, created, nil
 }
@@ -124,7 +124,7 @@ func storeSettlement(tx *gorm.DB, scope membership.Scope, current draft, row mod
 	if err != nil {
 		return record{}, err
 	}
-	// Only the latest settlement can be reopened, so a request about the previous one lapses.
+	// Only the latest settlement can be reopened, so a request about the previous one is cancelled.
 	if err := cancelReopening(tx, scope, now, "reopen_requested_by IS NOT NULL"); err != nil {
 		return record{}, err
 	}

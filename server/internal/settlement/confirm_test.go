@@ -164,7 +164,7 @@ func TestSettlementKeepsItsEssentialCostsAfterTheyChange(t *testing.T) {
 	assert.Equal(t, settlement, p.mia.GetSettlement(settlement.ID))
 }
 
-func TestSecondConfirmationReturnsTheFirstAndAnnouncesNothing(t *testing.T) {
+func TestSecondConfirmationReturnsTheFirstAndPublishesNothing(t *testing.T) {
 	t.Parallel()
 	p, first := settleWorkedExample(t)
 	request := p.ken.BuildSettleRequest(p.januaryID)

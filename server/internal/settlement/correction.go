@@ -17,7 +17,7 @@ import (
 // RequestReopen asks the partner to reopen the pair's latest settlement. If either partner has
 // already asked, that request stands.
 func (s *Service) RequestReopen(ctx context.Context, scope membership.Scope, id uuid.UUID) (api.Settlement, error) {
-	return s.update(ctx, scope, id, func(tx *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
+	return s.updateSettlement(ctx, scope, id, func(tx *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
 		latest, err := findLatest(tx, scope)
 		if err != nil {
 			return unchanged, err
@@ -32,7 +32,7 @@ func (s *Service) RequestReopen(ctx context.Context, scope membership.Scope, id 
 
 // DismissReopenRequest declines the partner's request, or withdraws the user's own.
 func (s *Service) DismissReopenRequest(ctx context.Context, scope membership.Scope, id uuid.UUID) (api.Settlement, error) {
-	return s.update(ctx, scope, id, func(_ *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
+	return s.updateSettlement(ctx, scope, id, func(_ *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
 		requesterID := row.ReopenRequestedBy
 		row.ReopenRequestedBy = nil
 		switch {
@@ -49,7 +49,7 @@ func (s *Service) DismissReopenRequest(ctx context.Context, scope membership.Sco
 // ApproveReopenRequest reopens the settlement's period, with its boundaries unchanged. The next
 // confirmation of that period replaces the settlement. Approving again has no further effect.
 func (s *Service) ApproveReopenRequest(ctx context.Context, scope membership.Scope, id uuid.UUID) (api.Settlement, error) {
-	return s.update(ctx, scope, id, func(tx *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
+	return s.updateSettlement(ctx, scope, id, func(tx *gorm.DB, scope membership.Scope, row *record, _ time.Time) (api.ActivityKind, error) {
 		switch {
 		case row.State == api.SettlementStateReopened:
 			return unchanged, nil

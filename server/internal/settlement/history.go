@@ -55,7 +55,7 @@ func (s *Service) GetSettlement(ctx context.Context, scope membership.Scope, id 
 
 // SetPaid marks the user's part of a settlement as paid, or undoes that.
 func (s *Service) SetPaid(ctx context.Context, scope membership.Scope, id uuid.UUID, paid bool) (api.Settlement, error) {
-	return s.update(ctx, scope, id, func(_ *gorm.DB, scope membership.Scope, row *record, now time.Time) (api.ActivityKind, error) {
+	return s.updateSettlement(ctx, scope, id, func(_ *gorm.DB, scope membership.Scope, row *record, now time.Time) (api.ActivityKind, error) {
 		isUser1 := isUser(row.User1ID, scope.Self.UserID)
 		wasPaid := isUser1 && row.PaidAt1 != nil || !isUser1 && row.PaidAt2 != nil
 		switch {

@@ -60,9 +60,9 @@ func TestOnlyItsPartiesReachASettlement(t *testing.T) {
 	t.Parallel()
 	p, settlement := settleWorkedExample(t)
 	zoe := p.replaceKen()
-	stranger, _ := p.server.CreatePairedHousehold()
+	otherHouseholdMember, _ := p.server.CreatePairedHousehold()
 
-	for _, user := range []*apitest.Client{zoe, stranger} {
+	for _, user := range []*apitest.Client{zoe, otherHouseholdMember} {
 		for _, response := range []*apitest.Response{
 			user.Get("/settlements/" + settlement.ID.String()),
 			user.SetPaid(settlement.ID, true),

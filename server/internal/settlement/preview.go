@@ -14,7 +14,7 @@ import (
 	"evenkeep/server/internal/period"
 )
 
-// draft is what the server knows of a period's settlement before the partners enter anything.
+// draft holds the stored inputs of a period's settlement before the partners enter anything.
 type draft struct {
 	period model.Period
 	// figures has only Hw and Pay set.

@@ -71,7 +71,7 @@ func TestPreviewOfASettledPeriodNamesItsSettlement(t *testing.T) {
 	assert.Equal(t, &settlement.ID, p.ken.GetPreview(p.januaryID).SettlementID)
 }
 
-func TestPreviewHidesAPeriodThatAnotherPairSettledWhileTheUserWasAway(t *testing.T) {
+func TestPreviewHidesAPeriodThatAnotherPairSettledBeforeTheUserRejoined(t *testing.T) {
 	t.Parallel()
 	p := createPair(t)
 	zoe := p.replaceKen()

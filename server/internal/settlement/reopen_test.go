@@ -134,7 +134,7 @@ func TestRequesterCanWithdrawAReopenRequest(t *testing.T) {
 	assert.Equal(t, api.ActivityKindReopenCancelled, p.ken.ListActivity()[0].Kind)
 }
 
-func TestReopenRequestLapsesWhenAnotherSettlementIsConfirmed(t *testing.T) {
+func TestReopenRequestIsCancelledWhenAnotherSettlementIsConfirmed(t *testing.T) {
 	t.Parallel()
 	p, january := settleWorkedExample(t)
 	p.mia.RequestReopen(january.ID).RequireStatus(http.StatusOK)

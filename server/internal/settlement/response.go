@@ -19,7 +19,7 @@ func loadResponse(db *gorm.DB, scope membership.Scope, row record) (api.Settleme
 
 // toResponse returns row as scope's member sees it. latest is the result of findLatest.
 func toResponse(scope membership.Scope, row record, latest *record) api.Settlement {
-	due := calculateBalance(row.Settlement)
+	amounts := calculateBalance(row.Settlement)
 	return api.Settlement{
 		ID:                   row.ID,
 		PeriodID:             row.PeriodID,
@@ -38,12 +38,12 @@ func toResponse(scope membership.Scope, row record, latest *record) api.Settleme
 		Share1:               row.Share1,
 		Share2:               row.Share2,
 		BudgetItems:          toBudgetItemResponses(row.Settlement),
-		ItemsPaid1:           due.itemsPaid[0],
-		ItemsPaid2:           due.itemsPaid[1],
+		ItemsPaid1:           amounts.itemsPaid[0],
+		ItemsPaid2:           amounts.itemsPaid[1],
 		PreviouslyPaid1:      row.PreviouslyPaid1,
 		PreviouslyPaid2:      row.PreviouslyPaid2,
-		Outstanding1:         due.outstanding[0],
-		Outstanding2:         due.outstanding[1],
+		Outstanding1:         amounts.outstanding[0],
+		Outstanding2:         amounts.outstanding[1],
 		Transfer:             findTransfer(row.Settlement),
 		PaidAt1:              row.PaidAt1,
 		PaidAt2:              row.PaidAt2,

@@ -49,8 +49,8 @@ const unchanged api.ActivityKind = ""
 // mutation changes row in memory, under the household lock, and names what it did.
 type mutation func(tx *gorm.DB, scope membership.Scope, row *record, now time.Time) (api.ActivityKind, error)
 
-// update applies mutate to one of the user's settlements, then stores, records and announces it.
-func (s *Service) update(ctx context.Context, scope membership.Scope, id uuid.UUID, mutate mutation) (api.Settlement, error) {
+// update applies mutate to one of the user's settlements, then stores, records and publishes it.
+func (s *Service) updateSettlement(ctx context.Context, scope membership.Scope, id uuid.UUID, mutate mutation) (api.Settlement, error) {
 	var response api.Settlement
 	var kind api.ActivityKind
 	err := membership.Transact(ctx, s.db, scope, func(tx *gorm.DB, lockedScope membership.Scope) error {
@@ -74,7 +74,7 @@ func (s *Service) update(ctx context.Context, scope membership.Scope, id uuid.UU
 	if err != nil {
 		return api.Settlement{}, err
 	}
-	s.announce(ctx, scope, id, kind)
+	s.publishChange(ctx, scope, id, kind)
 	return response, nil
 }
 
@@ -99,7 +99,7 @@ func recordActivity(tx *gorm.DB, scope membership.Scope, row record, kind api.Ac
 	})
 }
 
-func (s *Service) announce(ctx context.Context, scope membership.Scope, id uuid.UUID, kind api.ActivityKind) {
+func (s *Service) publishChange(ctx context.Context, scope membership.Scope, id uuid.UUID, kind api.ActivityKind) {
 	if kind == unchanged {
 		return
 	}

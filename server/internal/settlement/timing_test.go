@@ -41,7 +41,7 @@ func TestEarlySettlementChargesTheWholeMonthsEssentialCosts(t *testing.T) {
 	assert.EqualValues(t, 20_000, p.mia.SettlePeriod(p.januaryID).Pay1)
 }
 
-func TestLoggingGoesOnAfterAnEarlySettlement(t *testing.T) {
+func TestEntryBelongsToTheNextPeriodAfterAnEarlySettlement(t *testing.T) {
 	t.Parallel()
 	p := createPair(t)
 	p.mia.SettlePeriod(p.januaryID)
