@@ -18,7 +18,8 @@ import (
 	"evenkeep/server/internal/settlement"
 )
 
-// PreviewLeave reports what the user would leave behind.
+// PreviewLeave reports what the user would leave behind. A reopened period counts as settled,
+// because leaving cancels its correction.
 func (s *Service) PreviewLeave(ctx context.Context, scope membership.Scope) (api.LeavePreview, error) {
 	// A period that has just ended with the split off no longer counts as unsettled.
 	if _, err := period.GetCurrent(ctx, s.db, scope, s.clock.Now()); err != nil {
@@ -26,7 +27,10 @@ func (s *Service) PreviewLeave(ctx context.Context, scope membership.Scope) (api
 	}
 	var preview api.LeavePreview
 	err := s.db.WithContext(ctx).Raw(`
-		SELECT coalesce(sum(amount) FILTER (WHERE periods.state = 'open'), 0)::bigint AS unsettled_earnings,
+		SELECT coalesce(sum(amount) FILTER (
+		           WHERE periods.state = 'open' AND NOT EXISTS (
+		               SELECT FROM settlements WHERE settlements.period_id = periods.id AND settlements.state <> 'replaced')
+		       ), 0)::bigint AS unsettled_earnings,
 		       coalesce(sum(entry_count), 0) AS entry_count
 		FROM daily_totals JOIN periods ON periods.id = period_id AND periods.household_id = daily_totals.household_id
 		WHERE daily_totals.household_id = ? AND user_id = ?`, scope.Household.ID, scope.Self.UserID).Scan(&preview).Error

@@ -24,6 +24,16 @@ func TestLeavePreviewCountsOnlyOwnUnsettledEarnings(t *testing.T) {
 	assert.Equal(t, api.LeavePreview{UnsettledEarnings: 600, EntryCount: 2}, preview)
 }
 
+func TestLeavePreviewCountsReopenedPeriodAsSettled(t *testing.T) {
+	t.Parallel()
+	mia, ken := apitest.NewServer(t).CreatePairedHousehold()
+	mia.ReopenSettlement(ken.SettlePeriod(ken.LogChore("Dishes", 1).PeriodID).ID, ken)
+
+	preview := apitest.Decode[api.LeavePreview](ken.Get("/households/leave-preview"), http.StatusOK)
+
+	assert.Zero(t, preview.UnsettledEarnings)
+}
+
 func TestLeavePreviewWarnsLastMember(t *testing.T) {
 	t.Parallel()
 	mia := apitest.NewServer(t).CreateLoneMember()
