@@ -2,7 +2,6 @@ package household
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"regexp"
 	"time"
@@ -103,13 +102,11 @@ func loadInviter(tx *gorm.DB, household model.Household, userID uuid.UUID, now t
 
 // deleteOwnHousehold deletes the household of a lone member who agreed to that.
 func deleteOwnHousehold(tx *gorm.DB, userID uuid.UUID, mayLeave bool) error {
-	scope, err := membership.Load(tx, userID)
-	switch {
-	case errors.Is(err, membership.ErrHouseholdRequired):
-		return nil
-	case err != nil:
+	scope, err := membership.Find(tx, userID)
+	if err != nil || scope == nil {
 		return err
-	case !mayLeave || scope.Partner != nil:
+	}
+	if !mayLeave || scope.Partner != nil {
 		return errAlreadyInHousehold
 	}
 	return deleteHousehold(tx, scope.Household.ID)

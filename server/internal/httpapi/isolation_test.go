@@ -52,9 +52,9 @@ func addPrivateData(t *testing.T, author, partner *apitest.Client) privateHouseh
 	})
 	author.RequestReopen(settlement.ID).RequireStatus(http.StatusOK)
 
-	var picture bytes.Buffer
-	require.NoError(t, png.Encode(&picture, image.NewGray(image.Rect(0, 0, 8, 8))))
-	user := apitest.Decode[api.User](author.Put("/account/photo", picture.Bytes()), http.StatusOK)
+	var photoContent bytes.Buffer
+	require.NoError(t, png.Encode(&photoContent, image.NewGray(image.Rect(0, 0, 8, 8))))
+	user := apitest.Decode[api.User](author.Put("/account/photo", photoContent.Bytes()), http.StatusOK)
 
 	return privateHousehold{
 		author:  author,
@@ -83,10 +83,10 @@ func TestNoRouteReachesAnotherHousehold(t *testing.T) {
 	foreign := createPrivateHousehold(t, server)
 	secrets := slices.Concat(foreign.secrets, []string{"Private chore", foreign.partner.GetAccount().Household.ID.String()})
 	rowsBefore := strings.Split(server.DumpDatabase(), "\n")
-	outsider, _ := server.CreatePairedHousehold()
-	ownEntry := outsider.LogChore("Dishes", 1)
+	caller, _ := server.CreatePairedHousehold()
+	ownEntry := caller.LogChore("Dishes", 1)
 	ownIDsByKind := map[string]uuid.UUID{
-		"choreType": ownEntry.ChoreTypeID, "entry": ownEntry.ID, "period": ownEntry.PeriodID, "user": outsider.UserID, "photo": uuid.New(),
+		"choreType": ownEntry.ChoreTypeID, "entry": ownEntry.ID, "period": ownEntry.PeriodID, "user": caller.UserID, "photo": uuid.New(),
 	}
 
 	for _, route := range listAuthenticatedRoutes(t) {
@@ -97,7 +97,7 @@ func TestNoRouteReachesAnotherHousehold(t *testing.T) {
 				}
 				return ownIDsByKind[resourceKindsByField[field]]
 			})
-			return outsider.Send(route.method, path, body)
+			return caller.Send(route.method, path, body)
 		}
 		if route.method == http.MethodGet {
 			assertNoneContained(t, sendWith("", uuid.Nil), secrets, route.path)
@@ -141,11 +141,11 @@ func TestNoRouteShowsPreviousPartnerToNewPartner(t *testing.T) {
 	server := apitest.NewServer(t)
 	household := createPrivateHousehold(t, server)
 	household.author.LeaveHousehold()
-	newcomer := server.SignUp("Sam")
+	newPartner := server.SignUp("Sam")
 
-	newcomer.JoinHouseholdOf(household.partner)
+	newPartner.JoinHouseholdOf(household.partner)
 
-	assertFormerPartnerIsHidden(t, server, newcomer, household)
+	assertFormerPartnerIsHidden(t, server, newPartner, household)
 }
 
 func TestNoRouteShowsInterimPartnerToMemberWhoRejoins(t *testing.T) {

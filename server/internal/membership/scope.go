@@ -2,6 +2,7 @@
 package membership
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -48,6 +49,15 @@ func Load(db *gorm.DB, userID uuid.UUID) (Scope, error) {
 		return Scope{}, fmt.Errorf("load household of user %s: %w", userID, err)
 	}
 	return loadScope(db, household, userID)
+}
+
+// Find is Load for a user who may have no household, in which case it returns nil.
+func Find(db *gorm.DB, userID uuid.UUID) (*Scope, error) {
+	scope, err := Load(db, userID)
+	if errors.Is(err, ErrHouseholdRequired) {
+		return nil, nil
+	}
+	return &scope, err
 }
 
 func loadScope(db *gorm.DB, household model.Household, userID uuid.UUID) (Scope, error) {

@@ -12,7 +12,7 @@ const (
 	drainTimeout   = 3 * time.Second
 )
 
-// buffer runs Redis operations in order, away from the requests that submit them.
+// buffer runs Redis operations in order, asynchronously to the requests that submit them.
 type buffer struct {
 	// maxAge is how long after its submission an operation is still retried.
 	maxAge     time.Duration
@@ -29,7 +29,7 @@ func newBuffer(maxAge time.Duration, logger *slog.Logger) *buffer {
 	return &buffer{maxAge: maxAge, logger: logger, operations: make(chan operation, bufferCapacity)}
 }
 
-// submit never blocks. It reports whether the buffer had room for run.
+// submit never blocks. It reports whether the buffer had capacity for run.
 func (b *buffer) submit(run func(context.Context) error) bool {
 	select {
 	case b.operations <- operation{run: run, deadline: time.Now().Add(b.maxAge)}:

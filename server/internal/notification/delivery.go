@@ -25,7 +25,7 @@ type PushRequest struct {
 	Data      api.PushData
 }
 
-// Delivery words pushes and mail in the recipient's language and sends them. It runs in tasks.
+// Delivery formats pushes and mail in the recipient's language and sends them. It runs in tasks.
 type Delivery struct {
 	db         *gorm.DB
 	pushSender push.Sender

@@ -18,7 +18,7 @@ import (
 )
 
 const (
-	// A late event is of no use, because a resync replaces it.
+	// A late event is redundant, because a resync replaces it.
 	maxEventAge = 2 * time.Second
 	// A task waits in memory through a Redis outage of this length.
 	maxTaskAge = time.Hour

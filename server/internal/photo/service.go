@@ -113,10 +113,7 @@ func (s *Service) setVersion(ctx context.Context, userID uuid.UUID, version *uui
 		if previous, err = membership.LockUser(tx, userID); err != nil {
 			return err
 		}
-		loadedScope, err := membership.Load(tx, userID)
-		if err == nil {
-			scope = &loadedScope
-		} else if !errors.Is(err, membership.ErrHouseholdRequired) {
+		if scope, err = membership.Find(tx, userID); err != nil {
 			return err
 		}
 		return tx.Model(&model.User{ID: userID}).Update("photo_version", version).Error

@@ -82,7 +82,7 @@ func TestDeletedPhotoIsNotFound(t *testing.T) {
 	getPhoto(mia, mia).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestUploadAnnouncesAHouseholdChange(t *testing.T) {
+func TestUploadPublishesAHouseholdChange(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	mia, _ := server.CreatePairedHousehold()

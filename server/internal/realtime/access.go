@@ -3,24 +3,23 @@ package realtime
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"evenkeep/server/internal/clock"
+	"evenkeep/server/internal/model"
 )
 
 // NewHouseholdLookup returns a HouseholdLookup that runs one statement for any number of sessions.
 func NewHouseholdLookup(db *gorm.DB, clock clock.Clock) HouseholdLookup {
 	return func(ctx context.Context, sessionIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error) {
 		var rows []struct{ SessionID, HouseholdID uuid.UUID }
-		// The ids travel as one array, because GORM would give each element of a slice a placeholder.
 		err := db.WithContext(ctx).Raw(`
 			SELECT sessions.id AS session_id, memberships.household_id
 			FROM sessions JOIN memberships USING (user_id)
-			WHERE sessions.id = ANY (string_to_array(?, ',')::uuid[]) AND expires_at > ? AND left_at IS NULL`,
-			strings.Join(uuid.UUIDs(sessionIDs).Strings(), ","), clock.Now()).Find(&rows).Error
+			WHERE sessions.id = ANY (?::uuid[]) AND expires_at > ? AND left_at IS NULL`,
+			model.IDArray(sessionIDs), clock.Now()).Find(&rows).Error
 		if err != nil {
 			return nil, fmt.Errorf("look up households of %d sessions: %w", len(sessionIDs), err)
 		}

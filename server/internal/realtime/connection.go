@@ -18,7 +18,7 @@ const (
 	readBufferSize = 128
 )
 
-// The small read buffer and the pooled write buffers keep an idle socket cheap.
+// The small read buffer and the pooled write buffers reduce an idle socket's memory.
 var upgrader = websocket.Upgrader{
 	HandshakeTimeout: writeTimeout,
 	ReadBufferSize:   readBufferSize,
@@ -62,7 +62,7 @@ func (c *connection) requestClose(closeCode int) {
 	}
 }
 
-// readMessages processes pongs and close frames until the client is gone or silent.
+// readMessages processes pongs and close frames until the client disconnects or times out.
 func (c *connection) readMessages() {
 	defer c.requestClose(websocket.CloseGoingAway)
 

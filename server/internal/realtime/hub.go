@@ -26,7 +26,7 @@ const (
 
 var resyncEvent = []byte(`{"type":"resync"}`)
 
-// Subscriber identifies whose socket it is.
+// Subscriber identifies the owner of a socket.
 type Subscriber struct {
 	SessionID   uuid.UUID
 	UserID      uuid.UUID
@@ -36,8 +36,8 @@ type Subscriber struct {
 // HouseholdLookup maps each of sessionIDs that is still valid to its user's current household.
 type HouseholdLookup func(ctx context.Context, sessionIDs []uuid.UUID) (map[uuid.UUID]uuid.UUID, error)
 
-// Hub holds this instance's sockets. Redis only makes delivery prompt: whatever a lost Redis
-// message would have done is made up for by a resync event or by the periodic access check.
+// Hub holds this instance's sockets. Redis only makes delivery prompt: a resync event or the
+// periodic access check compensates for a lost Redis message.
 type Hub struct {
 	redisClient      redis.UniversalClient
 	lookupHouseholds HouseholdLookup
@@ -85,12 +85,12 @@ func (h *Hub) PublishEvent(ctx context.Context, householdID uuid.UUID, event any
 	if err != nil {
 		return fmt.Errorf("encode event: %w", err)
 	}
-	return h.publish(ctx, message{HouseholdID: householdID, Event: encodedEvent})
+	return h.publishMessage(ctx, message{HouseholdID: householdID, Event: encodedEvent})
 }
 
 // RecheckUser makes every instance close the user's sockets that have lost their access.
 func (h *Hub) RecheckUser(ctx context.Context, userID uuid.UUID) error {
-	return h.publish(ctx, message{RecheckUserID: userID})
+	return h.publishMessage(ctx, message{RecheckUserID: userID})
 }
 
 // ReportLostMessage makes a later Reconcile resync the clients of every instance.
@@ -98,14 +98,14 @@ func (h *Hub) ReportLostMessage() {
 	h.hasLostMessage.Store(true)
 }
 
-// Reconcile makes up for lost Redis messages, and must be called periodically. Closing the
+// Reconcile compensates for lost Redis messages, and must be called periodically. Closing the
 // sockets that have lost their access needs no Redis.
 func (h *Hub) Reconcile(ctx context.Context) error {
 	if err := h.closeUnauthorized(ctx, h.connections.listAll()); err != nil {
 		return err
 	}
 	if h.hasLostMessage.Swap(false) {
-		return h.publish(ctx, message{})
+		return h.publishMessage(ctx, message{})
 	}
 	return nil
 }
@@ -125,14 +125,14 @@ func (h *Hub) Run(ctx context.Context) {
 		switch received := received.(type) {
 		case *redis.Subscription:
 			// go-redis subscribes again after each reconnect, so this marks the end of a gap.
-			h.resync(ctx)
+			h.resyncClients(ctx)
 		case *redis.Message:
 			h.handleMessage(ctx, received.Payload)
 		}
 	}
 }
 
-func (h *Hub) publish(ctx context.Context, outgoing message) error {
+func (h *Hub) publishMessage(ctx context.Context, outgoing message) error {
 	payload, err := json.Marshal(outgoing)
 	if err != nil {
 		return fmt.Errorf("encode hub message: %w", err)
@@ -158,12 +158,12 @@ func (h *Hub) handleMessage(ctx context.Context, payload string) {
 	case incoming.RecheckUserID != uuid.Nil:
 		h.recheckAccess(ctx, h.connections.listByUser(incoming.RecheckUserID))
 	default:
-		h.resync(ctx)
+		h.resyncClients(ctx)
 	}
 }
 
-// resync checks access first, because a revocation may be among the missed messages.
-func (h *Hub) resync(ctx context.Context) {
+// resyncClients checks access first, because a revocation may be among the missed messages.
+func (h *Hub) resyncClients(ctx context.Context) {
 	h.recheckAccess(ctx, h.connections.listAll())
 	for _, client := range h.connections.listAll() {
 		client.send(resyncEvent)

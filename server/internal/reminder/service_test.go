@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"errors"
 	"log/slog"
-	"net/http"
 	"sync"
 	"testing"
 
@@ -59,11 +58,6 @@ func (f *fixture) sendRemindersAt(instant string) []notification.PushRequest {
 	return requests
 }
 
-func settleCurrentPeriod(user *apitest.Client) api.Settlement {
-	path := "/periods/" + user.GetHome().Period.ID.String() + "/settle"
-	return apitest.Decode[api.Settlement](user.Post(path, api.SettleRequest{Total: 1000, In1: 1, In2: 1}), http.StatusCreated)
-}
-
 func TestUnsettledPeriodRemindsBothPartners(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
@@ -77,7 +71,7 @@ func TestUnsettledPeriodRemindsBothPartners(t *testing.T) {
 	assert.Equal(t, api.PushData{Kind: api.PushKindReminder, PeriodID: &january.ID}, requests[0].Data)
 }
 
-func TestReminderWaitsForThePeriodsEndAndACivilHour(t *testing.T) {
+func TestReminderWaitsForThePeriodsEndAndDaytimeHours(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	f.server.CreatePairedHousehold()
@@ -166,7 +160,7 @@ func TestNoReminderForASettledPeriod(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	mia, _ := f.server.CreatePairedHousehold()
-	settleCurrentPeriod(mia)
+	mia.SettlePeriod(mia.GetHome().Period.ID)
 
 	assert.Empty(t, f.sendRemindersAt(februaryMorning))
 }
@@ -175,9 +169,7 @@ func TestNoReminderForAReopenedPeriod(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
 	mia, ken := f.server.CreatePairedHousehold()
-	requestPath := "/settlements/" + settleCurrentPeriod(mia).ID.String() + "/reopen-request"
-	mia.Post(requestPath, nil).RequireStatus(http.StatusOK)
-	ken.Post(requestPath+"/approve", nil).RequireStatus(http.StatusOK)
+	mia.ReopenSettlement(mia.SettlePeriod(mia.GetHome().Period.ID).ID, ken)
 
 	assert.Empty(t, f.sendRemindersAt(februaryMorning))
 }
