@@ -48,7 +48,7 @@ func startBadInputTest(t *testing.T) (test badInputTest, assertNothingStored fun
 }
 
 func (b badInputTest) buildValidRequest(route contractRoute) (path string, body any) {
-	return route.build(b.server.Clock.Now(), func(field string) uuid.UUID { return b.household.idsByKind[resourceKindsByField[field]] })
+	return route.buildRequest(b.server.Clock.Now(), func(field string) uuid.UUID { return b.household.idsByKind[resourceKindsByField[field]] })
 }
 
 // assertRefusal checks the status, the code and the field of an error. expectedField may be empty.
@@ -161,7 +161,7 @@ func TestEveryFieldAcceptsItsLimitsWithoutAServerError(t *testing.T) {
 		mia, _ := server.CreatePairedHousehold()
 		entry := mia.LogChore("Dishes", 1)
 		idsByKind := map[string]uuid.UUID{"choreType": entry.ChoreTypeID, "entry": entry.ID, "period": entry.PeriodID, "user": mia.UserID}
-		path, body := route.build(server.Clock.Now(), func(field string) uuid.UUID { return idsByKind[resourceKindsByField[field]] })
+		path, body := route.buildRequest(server.Clock.Now(), func(field string) uuid.UUID { return idsByKind[resourceKindsByField[field]] })
 
 		response := mia.Send(route.method, path, raiseToLimits(route.getJSONSchema(), body))
 

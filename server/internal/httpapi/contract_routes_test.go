@@ -53,7 +53,7 @@ func (r contractRoute) hasPathID() bool {
 	return strings.Contains(r.path, "{id}")
 }
 
-func (r contractRoute) build(now time.Time, getID func(field string) uuid.UUID) (path string, body any) {
+func (r contractRoute) buildRequest(now time.Time, getID func(field string) uuid.UUID) (path string, body any) {
 	path, query := r.path, url.Values{}
 	var pathID uuid.UUID
 	for _, reference := range r.operation.Parameters {
@@ -104,7 +104,7 @@ func buildValue(field string, schema *openapi3.Schema, now time.Time, getID func
 
 func (r contractRoute) listIDFields() []string {
 	var fields []string
-	r.build(apitest.StartTime, func(field string) uuid.UUID {
+	r.buildRequest(apitest.StartTime, func(field string) uuid.UUID {
 		fields = append(fields, field)
 		return uuid.Nil
 	})

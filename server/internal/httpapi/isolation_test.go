@@ -91,7 +91,7 @@ func TestNoRouteReachesAnotherHousehold(t *testing.T) {
 
 	for _, route := range listAuthenticatedRoutes(t) {
 		sendWith := func(testedField string, id uuid.UUID) *apitest.Response {
-			path, body := route.build(server.Clock.Now(), func(field string) uuid.UUID {
+			path, body := route.buildRequest(server.Clock.Now(), func(field string) uuid.UUID {
 				if field == testedField {
 					return id
 				}
@@ -124,7 +124,7 @@ func TestNoRouteReachesAnotherHousehold(t *testing.T) {
 func assertFormerPartnerIsHidden(t *testing.T, server *apitest.Server, viewer *apitest.Client, household privateHousehold) {
 	t.Helper()
 	for _, route := range listAuthenticatedRoutes(t) {
-		path, body := route.build(server.Clock.Now(), func(field string) uuid.UUID { return household.idsByKind[resourceKindsByField[field]] })
+		path, body := route.buildRequest(server.Clock.Now(), func(field string) uuid.UUID { return household.idsByKind[resourceKindsByField[field]] })
 		if route.method == http.MethodGet {
 			// Without its optional parameters, a list returns all that it has.
 			assertNoneContained(t, viewer.Get(strings.Split(path, "?")[0]), household.secrets, route.path)
@@ -168,7 +168,7 @@ func TestEveryAuthenticatedRouteRequiresToken(t *testing.T) {
 	anonymous := apitest.NewServer(t).NewClient()
 
 	for _, route := range listAuthenticatedRoutes(t) {
-		path, body := route.build(apitest.StartTime, func(string) uuid.UUID { return uuid.New() })
+		path, body := route.buildRequest(apitest.StartTime, func(string) uuid.UUID { return uuid.New() })
 
 		anonymous.Send(route.method, path, body).RequireError(http.StatusUnauthorized, api.ErrorCodeUnauthorized)
 	}
@@ -180,7 +180,7 @@ func TestEveryHouseholdRouteRequiresHousehold(t *testing.T) {
 
 	for _, route := range listAuthenticatedRoutes(t) {
 		if route.operation.Extensions["x-household-optional"] == nil {
-			path, body := route.build(apitest.StartTime, func(string) uuid.UUID { return uuid.New() })
+			path, body := route.buildRequest(apitest.StartTime, func(string) uuid.UUID { return uuid.New() })
 
 			mia.Send(route.method, path, body).RequireError(http.StatusConflict, api.ErrorCodeHouseholdRequired)
 		}

@@ -45,7 +45,7 @@ func TestLogsHoldNoSecretsOrAmounts(t *testing.T) {
 	ken.Put("/account/push-token", api.PushTokenRequest{Token: "device-token", Platform: api.PushPlatformIos}).RequireStatus(http.StatusNoContent)
 	for _, route := range listAuthenticatedRoutes(t) {
 		if route.method == http.MethodGet {
-			path, _ := route.build(server.Clock.Now(), func(field string) uuid.UUID { return household.idsByKind[resourceKindsByField[field]] })
+			path, _ := route.buildRequest(server.Clock.Now(), func(field string) uuid.UUID { return household.idsByKind[resourceKindsByField[field]] })
 			ken.Get(path)
 		}
 	}

@@ -83,13 +83,13 @@ func validateBody(c *gin.Context, requestBody *openapi3.RequestBody) error {
 		// Not a refusal: a client keeps and retries a write whose upload was interrupted.
 		return err
 	}
-	encoded, err = cleanJSON(encoded, mediaType.Schema.Value)
+	encoded, err = normalizeJSON(encoded, mediaType.Schema.Value)
 	c.Request.Body = io.NopCloser(bytes.NewReader(encoded))
 	return err
 }
 
-// cleanJSON returns encoded in normalized form, or validation_failed if it does not match schema.
-func cleanJSON(encoded []byte, schema *openapi3.Schema) ([]byte, error) {
+// normalizeJSON returns encoded in normalized form, or validation_failed if it does not match schema.
+func normalizeJSON(encoded []byte, schema *openapi3.Schema) ([]byte, error) {
 	var body any
 	if !utf8.Valid(encoded) || json.Unmarshal(encoded, &body) != nil {
 		return nil, apperror.New(api.ErrorCodeValidationFailed, "body must be one JSON value in UTF-8")

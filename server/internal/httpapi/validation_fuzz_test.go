@@ -11,7 +11,7 @@ import (
 	"evenkeep/server/internal/apperror"
 )
 
-// Whatever cleanJSON accepts is within the limits as the handler decodes it.
+// Whatever normalizeJSON accepts is within the limits as the handler decodes it.
 func FuzzCleanJSONAcceptsOnlyWhatFitsTheSchema(f *testing.F) {
 	document, err := api.LoadDocument()
 	require.NoError(f, err)
@@ -21,7 +21,7 @@ func FuzzCleanJSONAcceptsOnlyWhatFitsTheSchema(f *testing.F) {
 	f.Add([]byte(`{"essentialCosts": [{"userId": "0191d8a0-0000-7000-8000-000000000001", "monthlyAmount": 1, "items": [{"label": "a", "amount": 1}]}]}`))
 
 	f.Fuzz(func(t *testing.T, body []byte) {
-		cleaned, err := cleanJSON(body, schema)
+		cleaned, err := normalizeJSON(body, schema)
 		if err != nil {
 			var refusal *apperror.Error
 			require.ErrorAs(t, err, &refusal)
@@ -32,7 +32,7 @@ func FuzzCleanJSONAcceptsOnlyWhatFitsTheSchema(f *testing.F) {
 		require.NoError(t, json.Unmarshal(cleaned, &request))
 		decoded, err := json.Marshal(request)
 		require.NoError(t, err)
-		_, err = cleanJSON(decoded, schema)
+		_, err = normalizeJSON(decoded, schema)
 		assert.NoError(t, err)
 	})
 }
