@@ -121,18 +121,11 @@ function deserializeCache(text: string): PersistedClient {
 
 type PersistOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
-/**
- * Creates the options that keep one user's cache in AsyncStorage. Nothing is written once `signal`
- * aborts: the persister's throttled last write would otherwise follow the cache's removal.
- */
-export function createPersistOptions(userId: string, signal?: AbortSignal): PersistOptions {
+/** Creates the options that keep one user's cache in AsyncStorage. */
+export function createPersistOptions(userId: string): PersistOptions {
   return {
     persister: createAsyncStoragePersister({
-      storage: {
-        getItem: (key) => AsyncStorage.getItem(key),
-        setItem: (key, value) => (signal?.aborted ? undefined : AsyncStorage.setItem(key, value)),
-        removeItem: (key) => AsyncStorage.removeItem(key),
-      },
+      storage: AsyncStorage,
       key: `evenkeep.cache.${userId}`,
       throttleTime: 500,
       serialize: serializeCache,

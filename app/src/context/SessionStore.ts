@@ -40,20 +40,12 @@ interface SessionSnapshot {
 async function openUserData(userId: string): Promise<UserData> {
   const queryClient = createQueryClient();
   const outbox = createOutbox(userId, queryClient);
-  const persistence = new AbortController();
-  const persistOptions = createPersistOptions(userId, persistence.signal);
-  const [unsubscribe, cacheRestore] = persistQueryClient({ queryClient, ...persistOptions });
+  const persistOptions = createPersistOptions(userId);
+  const [stopPersisting, cacheRestore] = persistQueryClient({ queryClient, ...persistOptions });
   // A cache that cannot be read is discarded, and the outbox reads again on its next use.
   await Promise.allSettled([cacheRestore, outbox.load()]);
-  return {
-    queryClient,
-    outbox,
-    stopPersisting: () => {
-      unsubscribe();
-      persistence.abort();
-    },
-    removeCache: async () => persistOptions.persister.removeClient(),
-  };
+  const removeCache = async (): Promise<void> => persistOptions.persister.removeClient();
+  return { queryClient, outbox, stopPersisting, removeCache };
 }
 
 /** Owns the session's life cycle, and opens and closes the user's data with it. */
