@@ -27,6 +27,8 @@ module.exports = {
     versionCode: 1,
     // Firebase's client file, without which an Android build gets no push token.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // The native template asks to draw over other apps, which Evenkeep never does.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -35,7 +37,8 @@ module.exports = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    // Without `supportsRTL`, an Android phone in Arabic or Hebrew would mirror the English screens.
+    ['expo-localization', { supportedLocales: ['en', 'ja'], supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

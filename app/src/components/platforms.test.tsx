@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Appearance, Platform } from 'react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Appearance, Platform, RefreshControl } from 'react-native';
+import { RefreshControl as GestureRefreshControl } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { TabBar } from '@/navigation/TabBar';
@@ -11,6 +12,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 import { TextField } from './TextField';
 import { ToastProvider, useToast } from './Toast';
+import { useRefreshControl } from './useRefreshControl';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -95,4 +97,12 @@ it.each([
   await screen.findByText('Ready');
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+it("gives a gesture-handler list that library's refresh control on Android", () => {
+  const { result } = renderHook(() => useRefreshControl(jest.fn(), { isInGestureList: true }));
+
+  expect(result.current.type).toBe(
+    Platform.select({ ios: RefreshControl, android: GestureRefreshControl }),
+  );
 });
