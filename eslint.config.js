@@ -20,7 +20,8 @@ const importZones = [
     message: 'The release must build without app/dev and the test helpers.',
   },
   createZone(['components', 'hooks', 'context'], ['screens']),
-  createZone(['api', 'outbox'], ['screens', 'navigation', 'components', 'hooks']),
+  createZone(['api', 'outbox'], ['screens', 'navigation', 'components', 'hooks', 'context']),
+  createZone(['api'], ['outbox']),
   createZone(
     ['lib', 'theme', 'i18n'],
     ['screens', 'navigation', 'components', 'hooks', 'context', 'outbox', 'services'],

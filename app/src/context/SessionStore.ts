@@ -6,11 +6,12 @@ import { refreshSession, signOut } from '@/api/generated/api';
 import type { Session } from '@/api/generated/api.schemas';
 import { setApiConfig, setCredentials } from '@/api/httpClient';
 import { createQueryClient } from '@/api/queryClient';
-import { createPersistOptions } from '@/api/queryPersistence';
 import { loadClockOffset } from '@/api/serverClock';
 import { createOutbox } from '@/outbox/entryCache';
 import type { Outbox } from '@/outbox/Outbox';
 import type { Services } from '@/services/Services';
+
+import { createPersistOptions } from './queryPersistence';
 
 const renewalIntervalMs = 24 * 60 * 60 * 1000;
 

@@ -4,8 +4,9 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { createQueryClient } from '@/api/queryClient';
+
 import { buildEntry, buildUser, KEN_ID, MIA_ID } from '../../dev/memory-api';
-import { createQueryClient } from './queryClient';
 import { createPersistOptions } from './queryPersistence';
 
 const account = { user: buildUser(), household: null };

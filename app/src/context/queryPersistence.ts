@@ -7,13 +7,11 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
 
+import { GraphInterval } from '@/api/generated/api.schemas';
+import * as responses from '@/api/generated/api.zod';
+import { getQueryPath } from '@/api/invalidation';
 import { settleEditsSchema } from '@/lib/settleDraft';
 import { createSnapshotSchema } from '@/outbox/graphCache';
-
-import { GraphInterval } from './generated/api.schemas';
-
-import * as responses from './generated/api.zod';
-import { getQueryPath } from './invalidation';
 
 /** Raise this when cached data changes its meaning; a change of shape fails validation anyway. */
 const cacheVersion = '1';
