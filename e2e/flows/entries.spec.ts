@@ -50,6 +50,17 @@ test("one tap appears on the partner's screen, and Undo takes it back", async ({
   await expect(kenPage.getByRole('group', { name: 'Mia ¥0' })).toBeVisible();
 });
 
+test("a period's first entry does not move the pills", async ({ couple, openApp }) => {
+  const page = await openApp(couple.mia);
+  const pill = page.getByRole('button', { name: 'Log Dishes' });
+  const expectedBox = await pill.boundingBox();
+
+  await pill.click();
+
+  await expect(page.getByRole('group', { name: 'You ¥100' })).toBeVisible();
+  expect(await pill.boundingBox()).toEqual(expectedBox);
+});
+
 test('an entry can be edited and then deleted', async ({ couple, openApp }) => {
   await logChore(couple.mia, 'Dishes');
   const page = await openApp(couple.mia);

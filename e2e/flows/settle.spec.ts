@@ -4,9 +4,14 @@ import { createHousehold, createUser, logChore, saveChoreType } from '../support
 import { expect, test } from '../support/fixtures';
 import { arrangeWorkedExample, blockLiveEvents, settleCurrentPeriod } from '../support/settlements';
 
-async function fillFigures(page: Page, own = '300,000', partners = '200,000', total = '200,000') {
-  await page.getByLabel('Your take-home').fill(own);
-  await page.getByLabel("Ken's take-home").fill(partners);
+async function fillFigures(
+  page: Page,
+  ownIncome = '300,000',
+  partnerIncome = '200,000',
+  total = '200,000',
+) {
+  await page.getByLabel('Your take-home').fill(ownIncome);
+  await page.getByLabel("Ken's take-home").fill(partnerIncome);
   await page.getByRole('textbox', { name: 'Household budget' }).fill(total);
 }
 
@@ -23,7 +28,7 @@ async function addBudgetItem(page: Page, name: string, amount: string, payer: st
   await page.getByRole('button', { name: 'Done' }).click();
 }
 
-test('acceptance check 6: the split is previewed, confirmed and seen by both', async ({
+test('acceptance 6: the split is previewed, confirmed and seen by both', async ({
   couple,
   openApp,
 }) => {
@@ -46,7 +51,7 @@ test('acceptance check 6: the split is previewed, confirmed and seen by both', a
   await expect(kenPage.getByLabel('You pay ¥82,000')).toBeVisible();
 });
 
-test('acceptance check 7: a negative share reads as "receives"', async ({ couple, openApp }) => {
+test('acceptance 7: a negative share reads as "receives"', async ({ couple, openApp }) => {
   await saveChoreType(couple.ken, { name: 'Childcare', unitValue: 4_000 });
   await logChore(couple.ken, 'Childcare', { quantity: 10 });
   const page = await openApp(couple.mia, '/settle');
@@ -58,7 +63,7 @@ test('acceptance check 7: a negative share reads as "receives"', async ({ couple
   await expect(page.getByText('the household budget pays Ken ¥20,000')).toBeVisible();
 });
 
-test('acceptance check 11: two zero incomes block Confirm', async ({ couple, openApp }) => {
+test('acceptance 11: two zero incomes block Confirm', async ({ couple, openApp }) => {
   const page = await openApp(couple.mia, '/settle');
 
   await fillFigures(page, '0', '0');
@@ -80,9 +85,7 @@ test('a chore that the screen missed brings the new figures for another look', a
   couple,
   openApp,
 }) => {
-  const page = await openApp(couple.mia);
-  await blockLiveEvents(page);
-  await page.goto('/settle');
+  const page = await openApp(couple.mia, '/settle', blockLiveEvents);
   await fillFigures(page);
   await logChore(couple.ken, 'Cooking');
 
@@ -93,9 +96,7 @@ test('a chore that the screen missed brings the new figures for another look', a
 });
 
 test("the second confirmation shows the first one's result", async ({ couple, openApp }) => {
-  const page = await openApp(couple.mia);
-  await blockLiveEvents(page);
-  await page.goto('/settle');
+  const page = await openApp(couple.mia, '/settle', blockLiveEvents);
   await fillFigures(page);
   await settleCurrentPeriod(couple.ken, { total: 100_000 });
 

@@ -10,7 +10,7 @@ test("a payment shows in the partner's History", async ({ couple, openApp }) => 
 
   await miaPage.getByRole('switch', { name: "I've paid my part" }).click();
 
-  await expect(kenPage.getByText('They paid')).toBeVisible();
+  await expect(kenPage.getByText('Partner paid')).toBeVisible();
 });
 
 test('a settlement is shared as plain text', async ({ couple, openApp }) => {

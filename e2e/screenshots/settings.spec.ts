@@ -77,7 +77,7 @@ test('essential costs with the longest name and the largest amount', async ({
   await capture(page, 'essential-costs', { fullHeight: true });
 
   await pressButton(t('settings:costs.ownCosts'));
-  await pressButton(t('settings:costs.addItem'));
+  await pressButton(t('forms:items.add'));
   await pressButton(t('common:save'));
   await expect(page.getByRole('alert')).toHaveCount(2);
   await capture(page, 'essential-cost-editor', { fullHeight: true });

@@ -12,7 +12,7 @@ export interface CaptureOptions {
   fullHeight?: boolean;
 }
 
-const MAX_EXTRA_HEIGHT = 2000;
+const maxExtraHeight = 2000;
 
 /** Returns a screenshot once two in a row are equal, which means that rendering has finished. */
 async function takeStableScreenshot(page: Page): Promise<Buffer> {
@@ -64,7 +64,7 @@ export async function captureVariants(
     await page.setViewportSize(viewport);
     if (fullHeight) {
       await takeStableScreenshot(page);
-      const extraHeight = Math.min(await measureScrollOverflow(page), MAX_EXTRA_HEIGHT);
+      const extraHeight = Math.min(await measureScrollOverflow(page), maxExtraHeight);
       await page.setViewportSize({ ...viewport, height: viewport.height + extraHeight });
     }
 

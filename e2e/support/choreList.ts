@@ -12,7 +12,7 @@ async function getCenter(locator: Locator): Promise<{ x: number; y: number }> {
 }
 
 /** Few steps make a fast drag, which is the kind that a scroll gesture can take over. */
-const DRAG_STEP_COUNT = 5;
+const dragStepCount = 5;
 
 /** Drags the handle of `sourceRow` onto `targetRow` with real touch events, a frame per step. */
 export async function dragChoreRow(sourceRow: Locator, targetRow: Locator): Promise<void> {
@@ -27,8 +27,8 @@ export async function dragChoreRow(sourceRow: Locator, targetRow: Locator): Prom
     touchPoints: [{ x, y: startY }],
   });
   await page.getByTestId('lifted-chore').waitFor();
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const y = startY + ((endY - startY) * step) / DRAG_STEP_COUNT;
+  for (let step = 1; step <= dragStepCount; step++) {
+    const y = startY + ((endY - startY) * step) / dragStepCount;
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }

@@ -21,8 +21,15 @@ interface Fixtures {
   couple: Couple;
   /** A private copy of the demo household: in dollars for English, in yen for Japanese. */
   demoCouple: Couple;
-  /** Opens the app in a phone-sized browser of its own, signed in as `user` or signed out. */
-  openApp: (user?: TestUser, path?: string) => Promise<Page>;
+  /**
+   * Opens the app in a phone-sized browser of its own, signed in as `user` or signed out.
+   * `preparePage` runs before the first request.
+   */
+  openApp: (
+    user?: TestUser,
+    path?: string,
+    preparePage?: (page: Page) => Promise<unknown>,
+  ) => Promise<Page>;
   /** Saves the page's current state in every variant, and checks it with axe. */
   capture: (page: Page, name: string, options?: CaptureOptions) => Promise<void>;
   /** The app's own text in `language`, so that one spec serves both: `t('settle:confirm')`. */
@@ -30,7 +37,7 @@ interface Fixtures {
 }
 
 /** Where the dev entry's browser token store keeps the session. */
-const SESSION_STORAGE_KEY = 'evenkeep.session';
+const sessionStorageKey = 'evenkeep.session';
 
 const browserLocales = { en: 'en-US', ja: 'ja-JP' };
 
@@ -51,10 +58,8 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await use(async (user, path = '/') => {
-      const localStorage = user
-        ? [{ name: SESSION_STORAGE_KEY, value: serializeSession(user) }]
-        : [];
+    await use(async (user, path = '/', preparePage) => {
+      const localStorage = user ? [{ name: sessionStorageKey, value: serializeSession(user) }] : [];
       const context = await browser.newContext({
         locale: browserLocales[language],
         storageState: { cookies: [], origins: [{ origin: webUrl, localStorage }] },
@@ -62,6 +67,7 @@ export const test = baseTest.extend<TestOptions & Fixtures>({
       contexts.push(context);
       recordConsoleProblems(context, consoleProblems);
       const page = await context.newPage();
+      await preparePage?.(page);
       await page.goto(path);
       return page;
     });

@@ -39,7 +39,7 @@ export function markAsPaid(user: TestUser, { id }: Settlement): Promise<Settleme
   return callApi(user, `PUT /settlements/${id}/paid`, { paid: true });
 }
 
-/** Keeps live events from the page, as a weak connection would. It applies from the next load. */
+/** Keeps live events from the page, as a weak connection would. */
 export function blockLiveEvents(page: Page): Promise<void> {
   return page.routeWebSocket('**/events', () => undefined);
 }

@@ -56,7 +56,7 @@ export function useLocaleSync(): void {
   const { mutate: saveSettings } = useSaveSettings();
   const canSync = useIsOnline() && storedLocale !== undefined;
 
-  // A change of `storedLocale` alone does not run this, or two phones would keep overruling each other.
+  // A change of `storedLocale` alone does not run this, or two phones would keep overwriting each other's value.
   const syncLocale = useEffectEvent((locale: typeof language) => {
     if (locale !== storedLocale) saveSettings({ data: { locale } });
   });

@@ -11,7 +11,7 @@ interface ActiveInvite {
   expiresToday: boolean;
 }
 
-const clockInterval = 60_000;
+const clockIntervalMs = 60_000;
 
 /** Returns the household's invite, or null when it has none or its code has expired. */
 export function useActiveInvite(): ActiveInvite | null {
@@ -19,7 +19,7 @@ export function useActiveInvite(): ActiveInvite | null {
   const [now, setNow] = useState(getServerNow);
 
   useEffect(() => {
-    const timer = setInterval(() => setNow(getServerNow()), clockInterval);
+    const timer = setInterval(() => setNow(getServerNow()), clockIntervalMs);
     return () => clearInterval(timer);
   }, []);
 

@@ -26,7 +26,7 @@ export interface AmountFormatters {
 
 export type AmountSchema = z.ZodType<Amount, string>;
 
-const EXAMPLE_AMOUNT: Amount = 1250;
+const exampleAmount: Amount = 1250;
 
 /** Returns the amount functions, bound to the household's currency and the user's locale. */
 export function useAmountFormat(): AmountFormatters {
@@ -53,7 +53,7 @@ function describeError(
   return t(`amountError.${hasNoDecimals ? 'no_decimals' : reason}`, {
     currency: format.currency,
     digits: format.currencyDigits,
-    example: formatAmountInput(EXAMPLE_AMOUNT, format),
+    example: formatAmountInput(exampleAmount, format),
     min: formatShortAmount(min, format),
     max: formatShortAmount(max, format),
   });

@@ -27,7 +27,7 @@ export interface DateFormatters {
   weekStart: number;
 }
 
-const RECENT_DAY_COUNT = 180;
+const recentDayCount = 180;
 
 /** Returns the date functions, bound to the user's locale. */
 export function useDateFormat(): DateFormatters {
@@ -46,11 +46,7 @@ export function useDateFormat(): DateFormatters {
       if (dayCount === 1) return t('yesterday');
       if (dayCount === -1) return t('tomorrow');
       // Further back, the year tells more than the weekday.
-      return formatDate(
-        date,
-        languageTag,
-        dayCount > RECENT_DAY_COUNT ? 'full' : 'weekdayMonthDay',
-      );
+      return formatDate(date, languageTag, dayCount > recentDayCount ? 'full' : 'weekdayMonthDay');
     },
     formatDaysAgo: (date, today) => {
       const dayCount = countDaysBetween(date, today);

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,18 +11,21 @@ interface EditFormOptions<Values extends FieldValues, Output> extends RequestFor
   Output
 > {
   /** The toast after a save. Defaults to "Saved." */
-  successMessage?: string;
+  getSuccessMessage?: (values: Output) => string;
 }
+
+export type EditForm<Values extends FieldValues, Output> = RequestForm<Values, Output> &
+  ReturnType<typeof useUnsavedChangesGuard>;
 
 /**
  * The form of a screen that edits something: a save goes back with a toast, and going back with
  * unsaved changes asks first, through the `discardSheet` that the screen renders.
  */
 export function useEditForm<Values extends FieldValues, Output extends FieldValues>({
-  successMessage,
+  getSuccessMessage,
   onSubmit,
   ...options
-}: EditFormOptions<Values, Output>): RequestForm<Values, Output> & { discardSheet: ReactNode } {
+}: EditFormOptions<Values, Output>): EditForm<Values, Output> {
   const { t } = useTranslation();
   const showToast = useToast();
   const form = useRequestForm({ ...options, onSubmit: saveAndGoBack });
@@ -31,9 +33,9 @@ export function useEditForm<Values extends FieldValues, Output extends FieldValu
 
   async function saveAndGoBack(values: Output): Promise<void> {
     await onSubmit(values);
-    showToast({ message: successMessage ?? t('saved') });
+    showToast({ message: getSuccessMessage?.(values) ?? t('saved') });
     goBackUnguarded();
   }
 
-  return { ...form, discardSheet };
+  return { ...form, discardSheet, goBackUnguarded };
 }

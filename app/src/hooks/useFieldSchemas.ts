@@ -15,31 +15,45 @@ interface FieldSchemas {
   password: TextSchema;
   newPassword: TextSchema;
   displayName: TextSchema;
+  /** Builds the schema of optional, trimmed text of at most `maxLength` code points. */
+  createMultilineSchema: (maxLength: number) => TextSchema;
   /** Builds the schema of a required, trimmed line of at most `maxLength` code points. */
   createLineSchema: (maxLength: number, requiredMessage: string) => TextSchema;
 }
 
+/** Counts as the API's length limits do: Unicode code points, after trimming. */
+export function countCodePoints(text: string): number {
+  return [...text.trim()].length;
+}
+
 /** Returns the rules of the fields that several forms share, with the API's limits. */
 export function useFieldSchemas(): FieldSchemas {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'forms']);
 
-  function createLineSchema(maxLength: number, requiredMessage: string): TextSchema {
+  function createTextSchema(max: number): z.ZodString {
     return z
       .string()
       .trim()
+      .max(max, {
+        error: ({ input }) => t('forms:tooLong', { max, length: countCodePoints(String(input)) }),
+      });
+  }
+
+  function createMultilineSchema(maxLength: number): TextSchema {
+    return createTextSchema(maxLength).regex(/^[\P{Cc}\t\r\n]*$/u, t('forms:controlCharacter'));
+  }
+
+  function createLineSchema(maxLength: number, requiredMessage: string): TextSchema {
+    return createTextSchema(maxLength)
       .min(1, requiredMessage)
-      .max(maxLength, t('validation.tooLong', { max: maxLength }))
-      .regex(/^\P{Cc}*$/u, t('validation.controlCharacter'));
+      .regex(/^\P{Cc}*$/u, t('forms:controlCharacter'));
   }
 
   return {
-    email: z
-      .string()
+    email: createTextSchema(signUpBodyEmailMax)
       // A Japanese keyboard types full-width letters and ＠.
       .normalize('NFKC')
-      .trim()
       .min(1, t('validation.emailRequired'))
-      .max(signUpBodyEmailMax, t('validation.tooLong', { max: signUpBodyEmailMax }))
       .pipe(z.email(t('validation.emailInvalid'))),
     password: z.string().min(1, t('validation.passwordRequired')),
     newPassword: z
@@ -51,6 +65,7 @@ export function useFieldSchemas(): FieldSchemas {
         t('validation.passwordTooLong', { max: signUpBodyPasswordMax }),
       ),
     displayName: createLineSchema(signUpBodyDisplayNameMax, t('validation.nameRequired')),
+    createMultilineSchema,
     createLineSchema,
   };
 }

@@ -33,6 +33,8 @@ export interface Members {
   partner: CurrentMemberProfile | null;
   /** The present members, by `memberIndex`. */
   members: CurrentMemberProfile[];
+  /** When the later of the present members joined. */
+  pairedAt: Date;
   /** Resolves any user id of an entry, a settlement or an activity. */
   getMember: (userId: string | null | undefined) => MemberProfile;
 }
@@ -74,6 +76,9 @@ export function useMembers(): Members {
     }
 
     const partner = members.find(({ isSelf }) => !isSelf) ?? null;
-    return { self: getMember(ownUserId), partner, members, getMember };
+    const pairedAt = new Date(
+      Math.max(...household.members.map(({ joinedAt }) => Date.parse(joinedAt))),
+    );
+    return { self: getMember(ownUserId), partner, members, pairedAt, getMember };
   }, [household, ownUserId, token, baseURL, t]);
 }

@@ -16,7 +16,12 @@ import { useFormErrorHandler } from './useErrorMessage';
 
 export interface RequestFormOptions<Values extends FieldValues, Output> {
   schema: z.ZodType<Output, Values>;
-  defaultValues: NoInfer<DefaultValues<Values>>;
+  defaultValues?: NoInfer<DefaultValues<Values>>;
+  /**
+   * The stored values of something that the partner can edit too. Their edit fills the fields that
+   * this user has not touched, so that saving does not undo it.
+   */
+  values?: NoInfer<Values>;
   /** The field beside which each refusal is shown. Other failures become `errors.root`. */
   fieldsByCode?: Partial<Record<RequestErrorCode, NoInfer<Path<Values>>>>;
   /** Sends the validated values. A rejection is shown in the form, which keeps what was typed. */
@@ -36,19 +41,25 @@ export type RequestForm<Values extends FieldValues, Output> = UseFormReturn<
 export function useRequestForm<Values extends FieldValues, Output extends FieldValues>({
   schema,
   defaultValues,
+  values,
   fieldsByCode,
   onSubmit,
 }: RequestFormOptions<Values, Output>): RequestForm<Values, Output> {
-  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
   const showError = useFormErrorHandler<Values>(form, fieldsByCode);
   const isSubmitting = useRef(false);
 
   async function submit(): Promise<void> {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
-    await form.handleSubmit((values) => {
+    await form.handleSubmit((output) => {
       Keyboard.dismiss();
-      return onSubmit(values).catch(showError);
+      return onSubmit(output).catch(showError);
     })();
     isSubmitting.current = false;
   }

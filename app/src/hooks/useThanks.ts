@@ -7,7 +7,7 @@ import type { Entry } from '@/api/generated/api.schemas';
 import { useToast } from '@/components/Toast';
 import { storeEntryInCache } from '@/outbox/entryCache';
 
-import { useErrorMessage } from './useErrorMessage';
+import { useErrorToast } from './useErrorToast';
 import { useMembers } from './useMembers';
 
 export interface Thanks {
@@ -20,10 +20,10 @@ export interface Thanks {
 /** The thanks for one entry. Sending them needs a connection, and a failure shows as a toast. */
 export function useThanks(entry: Entry): Thanks {
   const { t } = useTranslation('entries');
-  const { partner, getMember } = useMembers();
+  const { partner, pairedAt, getMember } = useMembers();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const author = getMember(entry.userId);
   const { mutate, isPending } = useThankEntry({
     mutation: {
@@ -31,13 +31,15 @@ export function useThanks(entry: Entry): Thanks {
         storeEntryInCache(queryClient, storedEntry, entry);
         showToast({ message: t('thanks.sent', { name: author.name }) });
       },
-      onError: (error) => showToast({ message: getErrorMessage(error) }),
+      onError: showErrorToast,
     },
   });
 
   function describeThanks(): string {
-    const name = getMember(partner?.userId).name;
-    return author.isSelf ? t('thanks.received', { name }) : t('thanks.given');
+    if (isPending) return t('thanks.given');
+    // The API does not say who thanked. From before this pair formed, it may be a former partner.
+    if (!partner || new Date(entry.createdAt) < pairedAt) return t('thanks.unattributed');
+    return author.isSelf ? t('thanks.received', { name: partner.name }) : t('thanks.given');
   }
 
   function sendThanks(): void {

@@ -38,3 +38,7 @@ it('closes every accent tag', () => {
 
   expect(unbalancedTexts).toEqual([]);
 });
+
+it('leaves the Japanese honorific to its formatter', () => {
+  expect([...japanese.values()].filter((text) => text.includes('}}さん'))).toEqual([]);
+});

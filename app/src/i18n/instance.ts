@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { escapeAccentTags } from './accent';
 import { en } from './en';
+import { addHonorific } from './honorific';
 import { ja } from './ja';
 
 declare module 'i18next' {
@@ -23,3 +24,6 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: { escape: escapeAccentTags },
 });
+
+// Japanese strings apply it as `{{name, honorific}}`.
+i18n.services.formatter?.add('honorific', addHonorific);

@@ -3,7 +3,6 @@ export const activity = {
   title: 'Every change, <accent>in the open</accent>.',
   empty: 'No changes yet.',
   emptyDescription: 'New values, edited entries and settlements will show up here.',
-  partnerName: '{{name}}',
   subjects: {
     ownCosts: 'your essential costs',
     memberCosts: "{{name}}'s essential costs",
@@ -56,7 +55,5 @@ export const activity = {
     off: 'Off',
     note: '“{{note}}”',
     noNote: 'None',
-    monthly: 'Monthly from day {{day}}',
-    days: 'Every {{days}} days',
   },
 };

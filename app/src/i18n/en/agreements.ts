@@ -3,6 +3,8 @@ export const agreements = {
   change: 'Change it',
   next: 'Next change',
   agreed: 'Agreed.',
+  waiting: 'Waiting for {{name}} to agree',
+  notice: 'A change applies right away, and {{name}} is asked to agree.',
   position: '{{label}} · {{position}} of {{total}}',
   labels: {
     choreCreated: '{{name}} added a chore',

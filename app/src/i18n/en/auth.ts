@@ -9,8 +9,6 @@ export const auth = {
   },
   validation: {
     nameRequired: 'Enter a name.',
-    tooLong: 'Use {{max}} characters or fewer.',
-    controlCharacter: 'This holds a tab or another hidden character. Type it again.',
     emailRequired: 'Enter your email.',
     emailInvalid: "That doesn't look like an email address. It should read like name@example.com.",
     passwordRequired: 'Enter your password.',

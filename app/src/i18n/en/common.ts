@@ -1,6 +1,6 @@
 export const common = {
-  appName: 'Evenkeep',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',

@@ -7,6 +7,7 @@ export const entries = {
     button: 'Thank {{name}}',
     rowButton: 'Thank {{name}} for {{chore}}',
     given: 'You said thanks',
+    unattributed: 'Thanked',
     received: '{{name}} said thanks',
     sent: 'Thanks sent to {{name}}.',
   },
@@ -44,7 +45,6 @@ export const entries = {
     wasDeleted: 'This entry was deleted.',
     wasDeletedDescription: '{{chore}} no longer counts toward any earnings.',
     notFound: "This entry isn't here.",
-    goBack: 'Go back',
   },
   list: {
     label: 'All entries',

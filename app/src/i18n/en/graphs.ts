@@ -30,7 +30,6 @@ export const graphs = {
   separator: ', ',
   earningsEmpty: 'No chore earnings on these dates.',
   empty: 'Log a chore, and your graphs start here.',
-  logChore: 'Log chore',
   counts: {
     heading: 'What got done',
     periodLabel: 'Period: {{period}}',

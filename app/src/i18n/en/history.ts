@@ -9,10 +9,12 @@ export const history = {
   status: {
     paid: 'Paid',
     selfPaid: 'You paid',
-    partnerPaid: 'They paid',
+    partnerPaid: 'Partner paid',
+    selfReceived: 'You received',
+    partnerReceived: 'Partner received',
     replaced: 'Replaced',
     reopened: 'Reopened',
-    reopenRequested: 'Reopen asked',
+    reopenRequested: 'Asked to reopen',
   },
   header: {
     label: 'Settled · {{period}}',
@@ -74,7 +76,6 @@ export const history = {
     decline: 'Decline',
     approve: 'Reopen',
   },
-  shareFailed: "Couldn't share that. Please try again.",
   text: {
     title: 'Evenkeep · {{period}}',
     total: 'Household budget: {{amount}}',

@@ -3,16 +3,17 @@ export const home = {
   daysLeft_other: '{{count}} days left',
   lastDay: 'Last day',
   ended: 'Ended',
+  // Each takes two lines, so that a period's first entry does not move the pills.
   headline: {
     paired: '<accent>{{amount}}</accent> of chores, done between you.',
     lone: '<accent>{{amount}}</accent> of chores, done so far.',
-    fresh: 'A <accent>fresh start</accent>, {{name}}.',
-    unpaid: 'Every bit <accent>counts</accent>, {{name}}.',
+    fresh: 'A <accent>fresh start</accent>,\n{{name}}.',
+    unpaid: 'Every bit <accent>counts</accent>,\n{{name}}.',
   },
   effect: {
     self: 'So far, chores take {{amount}} off your share.',
     partner: "So far, chores take {{amount}} off {{name}}'s share.",
-    none: 'So far, chores leave your shares as they are.',
+    none: 'So far, chores leave the split as it is.',
   },
   invite: 'Invite your partner',
   quickLog: 'Log {{chore}}',

@@ -7,6 +7,7 @@ import { common } from './common';
 import { entries } from './entries';
 import { errors } from './errors';
 import { formats } from './formats';
+import { forms } from './forms';
 import { graphs } from './graphs';
 import { history } from './history';
 import { home } from './home';
@@ -25,6 +26,7 @@ export const en = {
   entries,
   errors,
   formats,
+  forms,
   graphs,
   history,
   home,

@@ -24,19 +24,15 @@ export const settle = {
     pay: { self: 'Your essentials', partner: "{{name}}'s essentials" },
     total: 'Household budget',
   },
+  placeholders: { in: 'After tax', pay: 'None', total: 'For this period' },
   items: {
     start: 'Add items',
-    add: 'Add an item',
-    limit: 'A budget can have up to {{max}} items.',
     sheetLabel: 'Budget item',
     sheetTitle: "What's in the <accent>budget</accent>?",
     name: 'Name',
     namePlaceholder: 'Rent, groceries, power…',
-    nameRequired: 'Give this item a name.',
-    nameTooLong: 'Use {{max}} characters or fewer.',
     unnamed: 'Unnamed item',
     amount: 'Amount',
-    sumTooLarge: 'The items add up to more than {{max}}.',
     payer: 'Paid by',
     joint: 'Joint',
     payerHint: 'What one of you has already paid comes off what they still owe.',
@@ -111,24 +107,24 @@ export const settle = {
     close: 'Got it',
     income: {
       title: 'Start from income',
-      text: 'You bring home {{ownPercentage}}% and {{name}} {{partnerPercentage}}%, so the {{total}} budget starts as {{own}} for you and {{partners}} for {{name}}.',
+      text: 'You bring home {{ownPercentage}}% and {{name}} {{partnerPercentage}}%, so the {{total}} budget starts as {{ownAmount}} for you and {{partnerAmount}} for {{name}}.',
       missing:
         'The budget is first split the way your incomes are: bring home 60%, and you start with 60% of it.',
     },
     costs: {
       title: 'Share essential costs',
-      self: "Yours are {{own}} and {{name}}'s are {{partners}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from your share to {{name}}'s.",
+      self: "Yours are {{ownAmount}} and {{name}}'s are {{partnerAmount}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from your share to {{name}}'s.",
       partner:
-        "Yours are {{own}} and {{name}}'s are {{partners}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from {{name}}'s share to yours.",
+        "Yours are {{ownAmount}} and {{name}}'s are {{partnerAmount}}. You share the {{difference}} gap evenly, so {{adjustment}} moves from {{name}}'s share to yours.",
       equal:
-        'These are personal costs you both agree are needed. Yours are the same, {{own}} each, so nothing moves.',
+        'These are personal costs you both agree are needed. Yours are the same, {{ownAmount}} each, so nothing moves.',
     },
     chores: {
       title: 'Count the chores',
-      self: "You earned {{own}} and {{name}} {{partners}}. Half of the {{difference}} gap, {{adjustment}}, moves from your share to {{name}}'s.",
+      self: "You earned {{ownAmount}} and {{name}} {{partnerAmount}}. Half of the {{difference}} gap, {{adjustment}}, moves from your share to {{name}}'s.",
       partner:
-        "You earned {{own}} and {{name}} {{partners}}. Half of the {{difference}} gap, {{adjustment}}, moves from {{name}}'s share to yours.",
-      equal: 'You each earned {{own}}, so nothing moves.',
+        "You earned {{ownAmount}} and {{name}} {{partnerAmount}}. Half of the {{difference}} gap, {{adjustment}}, moves from {{name}}'s share to yours.",
+      equal: 'You each earned {{ownAmount}}, so nothing moves.',
     },
     half: {
       label: 'Good to know',

@@ -11,8 +11,6 @@ export const auth: typeof english = {
   },
   validation: {
     nameRequired: '名前を入力してください。',
-    tooLong: '{{max}}文字以内で入力してください。',
-    controlCharacter: 'タブなどの使えない文字が含まれています。入力し直してください。',
     emailRequired: 'メールアドレスを入力してください。',
     emailInvalid: 'メールアドレスの形式を確認してください（例：name@example.com）。',
     passwordRequired: 'パスワードを入力してください。',
@@ -22,7 +20,7 @@ export const auth: typeof english = {
     resetCodeInvalid: 'メールに記載された6桁の数字を入力してください。',
   },
   signIn: {
-    tagline: '家事の頑張りも、\n家計の分担に。',
+    tagline: '家事の頑張りも、\n家計の分担に',
     submit: 'ログイン',
     forgot: 'お忘れですか？',
     newHere: 'はじめての方は',
@@ -31,7 +29,7 @@ export const auth: typeof english = {
   },
   createAccount: {
     label: 'アカウント作成',
-    title: 'まずは、\n<accent>あなたのこと</accent>から。',
+    title: 'まずは、\n<accent>あなたのこと</accent>から',
     description: 'アカウントはひとりずつ作ります。次の画面でパートナーとつながれます。',
     submit: 'アカウントを作成する',
   },

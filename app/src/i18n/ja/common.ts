@@ -1,14 +1,14 @@
 import type { common as english } from '../en/common';
 
 export const common: typeof english = {
-  appName: 'Evenkeep',
   back: '戻る',
+  goBack: '前の画面へ',
   cancel: 'キャンセル',
   close: '閉じる',
-  delete: '削除',
+  delete: '削除する',
   done: '完了',
   retry: '再試行',
-  save: '保存',
+  save: '保存する',
   saved: '保存しました',
   search: '検索',
   share: '共有',
@@ -28,7 +28,7 @@ export const common: typeof english = {
   },
   loadFailed: {
     title: '読み込めませんでした',
-    message: '通信状況を確認して、もう一度お試しください。',
+    message: '通信環境を確認して、もう一度お試しください。',
   },
   offline: {
     title: 'オフラインです',

@@ -38,7 +38,7 @@ export const errors: typeof english = {
   income_required: '少なくとも1人の収入を入力してください。',
   settlement_stale: '金額が更新されました。内容を確認してから確定してください。',
   settlement_not_active: 'この精算は修正中か、すでに修正されています。',
-  settlement_not_latest: 'やり直せるのは最新の精算だけです。',
+  settlement_not_latest: '修正できるのは最新の精算だけです。',
   reopen_not_requested: 'この依頼は取り下げられたか、すでに回答済みです。',
   correction_in_progress: '先にこの期間の修正を完了してください。',
   agreement_outdated: '内容がさらに変更されました。最新の内容を確認してください。',

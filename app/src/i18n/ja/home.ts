@@ -6,14 +6,14 @@ export const home: typeof english = {
   lastDay: '最終日',
   ended: '終了',
   headline: {
-    paired: 'ふたりの家事は\n合計<accent>{{amount}}</accent>。',
-    lone: 'ここまでの家事は\n合計<accent>{{amount}}</accent>。',
-    fresh: '{{name}}さん、\n<accent>ここから</accent>です。',
-    unpaid: '{{name}}さん、\n<accent>おつかれさま</accent>。',
+    paired: 'ふたりの家事は\n合計<accent>{{amount}}</accent>',
+    lone: 'ここまでの家事は\n合計<accent>{{amount}}</accent>',
+    fresh: '{{name, honorific}}、\n<accent>始めましょう</accent>',
+    unpaid: '{{name, honorific}}、\n<accent>おつかれさま</accent>',
   },
   effect: {
     self: 'あなたの負担が{{amount}}軽くなります。',
-    partner: '{{name}}さんの負担が{{amount}}軽くなります。',
+    partner: '{{name, honorific}}の負担が{{amount}}軽くなります。',
     none: '今のところ、負担の増減はありません。',
   },
   invite: 'パートナーを招待',
@@ -23,7 +23,7 @@ export const home: typeof english = {
     title: '精算しましょう',
     description: '{{period}}の分',
   },
-  empty: '最初の家事を記録しましょう。',
+  empty: '最初の家事を記録しましょう',
   logChore: '家事を記録',
   allEntries: 'すべての記録を見る',
 };

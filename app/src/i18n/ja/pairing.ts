@@ -2,7 +2,7 @@ import type { pairing as english } from '../en/pairing';
 
 export const pairing: typeof english = {
   start: {
-    label: 'ようこそ、{{name}}さん',
+    label: 'ようこそ、{{name, honorific}}',
     title: '<accent>ふたり</accent>で始めましょう',
     description: 'どちらかが世帯を作成し、もうひとりは招待コードで参加します。',
     createSection: '先に始める方',
@@ -27,9 +27,9 @@ export const pairing: typeof english = {
       'Evenkeepで一緒に家事を記録しませんか？ 招待コードは {{code}} です。アプリをお持ちなら、こちらから開けます {{link}}',
     wait: '待っている間も、家事を記録できます。',
     goHome: 'ホームへ',
-    joinedLabel: '{{name}}さんが参加しました',
-    joinedHint: 'まずは家事の一覧を見て、それぞれの単価をふたりで決めましょう。',
-    joinedTitle: '今日から、\n<accent>ふたり</accent>で。',
+    joinedLabel: '{{name, honorific}}が参加しました',
+    joinedHint: 'まずは家事の一覧を見て、それぞれの金額をふたりで決めましょう。',
+    joinedTitle: '今日から、\n<accent>ふたり</accent>で',
   },
   join: {
     label: '世帯に参加',

@@ -20,7 +20,7 @@ export function ChangeEmailScreen(): ReactNode {
     schema: z.object({ email, password }),
     defaultValues: { email: '', password: '' },
     fieldsByCode: { email_taken: 'email', password_incorrect: 'password' },
-    successMessage: t('email.changed'),
+    getSuccessMessage: () => t('email.changed'),
     onSubmit: async (values) => setUser(await changeEmail(values)),
   });
 

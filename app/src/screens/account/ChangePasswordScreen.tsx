@@ -17,7 +17,7 @@ export function ChangePasswordScreen(): ReactNode {
     schema: z.object({ currentPassword: password, newPassword }),
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldsByCode: { password_incorrect: 'currentPassword' },
-    successMessage: t('password.changed'),
+    getSuccessMessage: () => t('password.changed'),
     onSubmit: (values) => changePassword(values),
   });
 

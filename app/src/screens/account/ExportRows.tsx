@@ -29,7 +29,7 @@ export function ExportRows(): ReactNode {
   const { shareSheet } = useServices();
   const flushOutbox = useFlushOutbox();
   const getErrorMessage = useErrorMessage();
-  const fileExport = useMutation({
+  const exportMutation = useMutation({
     mutationFn: async (subject: (typeof subjects)[number]['subject']) => {
       // The server writes the file, so it needs the queued entries first.
       await flushOutbox();
@@ -46,7 +46,7 @@ export function ExportRows(): ReactNode {
     <>
       <RowGroup>
         {subjects.map(({ subject, icon }) => {
-          const isExporting = fileExport.isPending && fileExport.variables === subject;
+          const isExporting = exportMutation.isPending && exportMutation.variables === subject;
           return (
             <Row
               key={subject}
@@ -66,13 +66,15 @@ export function ExportRows(): ReactNode {
                 )
               }
               aria-busy={isExporting}
-              disabled={fileExport.isPending}
-              onPress={() => fileExport.mutate(subject)}
+              disabled={exportMutation.isPending}
+              onPress={() => exportMutation.mutate(subject)}
             />
           );
         })}
       </RowGroup>
-      {fileExport.isError && <Banner tone="error" message={getErrorMessage(fileExport.error)} />}
+      {exportMutation.isError && (
+        <Banner tone="error" message={getErrorMessage(exportMutation.error)} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { useSetHousehold } from '@/hooks/useAccount';
+import { useAccount, useSetHousehold } from '@/hooks/useAccount';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useMembers } from '@/hooks/useMembers';
 
@@ -17,7 +17,11 @@ export function LeaveHouseholdScreen(): ReactNode {
   const { partner } = useMembers();
   const getErrorMessage = useErrorMessage();
   const setHousehold = useSetHousehold();
-  const departure = useLeaveHousehold({ mutation: { onSuccess: () => setHousehold(null) } });
+  const { refetch: refetchAccount } = useAccount();
+  const leaveMutation = useLeaveHousehold({
+    // After a lost response the user has left, and the account then leads on to Pairing.
+    mutation: { onSuccess: () => setHousehold(null), onError: () => void refetchAccount() },
+  });
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -28,7 +32,7 @@ export function LeaveHouseholdScreen(): ReactNode {
           label={t('leave.label')}
           variant="destructive"
           onPress={() => {
-            departure.reset();
+            leaveMutation.reset();
             setIsConfirming(true);
           }}
         />
@@ -43,9 +47,9 @@ export function LeaveHouseholdScreen(): ReactNode {
         }
         confirmLabel={t('leave.confirm')}
         destructive
-        loading={departure.isPending}
-        error={departure.isError ? getErrorMessage(departure.error) : undefined}
-        onConfirm={departure.mutate}
+        loading={leaveMutation.isPending}
+        error={leaveMutation.isError ? getErrorMessage(leaveMutation.error) : undefined}
+        onConfirm={leaveMutation.mutate}
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>

@@ -68,6 +68,16 @@ describe('leaving', () => {
     expect(await screen.findByRole('button', { name: 'Create a household' })).toBeOnTheScreen();
   });
 
+  it('leads to Pairing when only the response was lost', async () => {
+    const { api } = await renderApp({ route: 'LeaveHousehold' });
+    api.loseResponse('POST /households/leave');
+
+    await pressButton('Leave household');
+    await pressButton('Leave');
+
+    expect(await screen.findByRole('button', { name: 'Create a household' })).toBeOnTheScreen();
+  });
+
   it('shows a failure in the confirmation', async () => {
     const { api } = await renderApp({ route: 'LeaveHousehold' });
     api.fail('POST /households/leave');

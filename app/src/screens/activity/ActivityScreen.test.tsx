@@ -65,7 +65,16 @@ it.each<[string, Partial<Activity>, string[]]>([
       before: { periodType: 'monthly', periodStartDay: 25, periodDays: 30 },
       after: { periodType: 'days', periodStartDay: 25, periodDays: 14 },
     },
-    ['Schedule: Monthly from day 25 → Every 14 days'],
+    ['Schedule: Monthly, from the 25th → Every 14 days'],
+  ],
+  [
+    'Ken changed the time zone',
+    {
+      kind: 'time_zone_changed',
+      before: { timeZone: 'Asia/Tokyo' },
+      after: { timeZone: 'America/New_York' },
+    },
+    ['Time zone: Tokyo → New York'],
   ],
   [
     'Ken edited an entry for Cooking',

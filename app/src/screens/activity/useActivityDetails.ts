@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Activity, ActivityValues } from '@/api/generated/api.schemas';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useSettingFormat } from '@/hooks/useSettingFormat';
 import { getCalendarDate } from '@/lib/dates';
 
 const fields = [
@@ -32,6 +33,7 @@ function useFieldTexts(values: ActivityValues): FieldTexts {
   const { t } = useTranslation('activity');
   const { formatAmount } = useAmountFormat();
   const { formatDate, formatDateRange, formatTime } = useDateFormat();
+  const { formatSchedule, formatTimeZone } = useSettingFormat();
   const formatSwitch = (isOn: boolean): string => t(isOn ? 'values.on' : 'values.off');
   const { periodStart: start, periodEnd: end } = values;
 
@@ -48,17 +50,15 @@ function useFieldTexts(values: ActivityValues): FieldTexts {
     ),
     active: formatIfPresent(values.active, formatSwitch),
     splitEnabled: formatIfPresent(values.splitEnabled, formatSwitch),
-    schedule: formatIfPresent(values.periodType, (periodType) =>
-      t(`values.${periodType}`, { day: values.periodStartDay, days: values.periodDays }),
-    ),
+    schedule: values.periodType && formatSchedule(values),
     currency: values.currency,
-    timeZone: values.timeZone?.replaceAll('_', ' '),
+    timeZone: formatIfPresent(values.timeZone, formatTimeZone),
     period: start && end && formatDateRange({ start, end }, { withYear: true }),
   };
 }
 
-/** The sentence names the chore, and empty rules or an active chore are not worth a line. */
-function isWorthStating(field: keyof FieldTexts, { note, active }: ActivityValues): boolean {
+/** The sentence names the chore, and empty rules or an active chore are the defaults. */
+function shouldShowField(field: keyof FieldTexts, { note, active }: ActivityValues): boolean {
   return field !== 'choreName' && (field !== 'note' || !!note) && (field !== 'active' || !active);
 }
 
@@ -75,7 +75,7 @@ export function useActivityDetails({ before, after }: Activity): string[] {
     const [beforeText, afterText] = [beforeTexts[field], afterTexts[field]];
     if (beforeText === afterText) return undefined;
     if (beforeText && afterText) return t('change', { before: beforeText, after: afterText });
-    return isWorthStating(field, { ...before, ...after }) ? (afterText ?? beforeText) : undefined;
+    return shouldShowField(field, { ...before, ...after }) ? (afterText ?? beforeText) : undefined;
   }
 
   return fields.flatMap((field) => {

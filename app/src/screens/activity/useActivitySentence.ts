@@ -9,21 +9,15 @@ export function useActivitySentence(activity: Activity): string {
   const { getMember } = useMembers();
   const { kind, actorId, subjectUserId, before, after } = activity;
 
-  function describePerson(userId: string | null): string {
-    const { isSelf, memberIndex, label } = getMember(userId);
-    // Japanese adds an honorific to a name, but not to "You" or "Former partner".
-    return isSelf || memberIndex === null ? label : t('partnerName', { name: label });
-  }
-
   function describeCosts(): string {
     if (getMember(subjectUserId).isSelf) return t('subjects.ownCosts');
     return subjectUserId === actorId
       ? t('subjects.actorCosts')
-      : t('subjects.memberCosts', { name: describePerson(subjectUserId) });
+      : t('subjects.memberCosts', { name: getMember(subjectUserId).label });
   }
 
   return t([`sentences.${kind}`, 'unknownKind'], {
-    actor: describePerson(actorId),
+    actor: getMember(actorId).label,
     subject: after.choreName ?? before.choreName ?? describeCosts(),
   });
 }

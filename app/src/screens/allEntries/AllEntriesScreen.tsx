@@ -74,6 +74,8 @@ export function AllEntriesScreen({ navigation }: RootScreenProps<'AllEntries'>):
         data={entries}
         renderItem={({ item, index }) => renderEntry(item, index)}
         contentContainerStyle={[screenContentStyle, styles.content]}
+        // Touches in a filter's sheet bubble to this list, also while its search keyboard is open.
+        keyboardShouldPersistTaps="handled"
         {...pagedListProps}
         ListHeaderComponent={
           <View style={styles.header}>

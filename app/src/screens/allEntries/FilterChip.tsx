@@ -16,8 +16,6 @@ interface FilterChipProps {
   onChange: (value: string | undefined) => void;
 }
 
-const maxUnsearchedOptionCount = 15;
-
 /** A pill that shows one filter's value, and opens a sheet to change it. */
 export function FilterChip({
   name,
@@ -43,7 +41,7 @@ export function FilterChip({
       <OptionSheet
         visible={isOpen}
         title={name}
-        searchable={options.length > maxUnsearchedOptionCount}
+
         options={[{ value: '', label: allLabel }, ...options]}
         value={value ?? ''}
         onSelect={(selectedValue) => onChange(selectedValue || undefined)}

@@ -37,7 +37,7 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
     fieldsByCode: { reset_code_invalid: 'code' },
     onSubmit: async (values) => startSession(await confirmPasswordReset({ email, ...values })),
   });
-  const resend = useRequestPasswordReset({
+  const resendMutation = useRequestPasswordReset({
     mutation: {
       onSuccess: () => showToast({ message: t('resetPassword.resent') }),
       onError: showErrorToast,
@@ -70,8 +70,8 @@ export function ResetPasswordScreen({ route }: RootScreenProps<'ResetPassword'>)
         label={t('resetPassword.resend')}
         variant="text"
         size="compact"
-        loading={resend.isPending}
-        onPress={() => resend.mutate({ data: { email } })}
+        loading={resendMutation.isPending}
+        onPress={() => resendMutation.mutate({ data: { email } })}
       />
     </Screen>
   );

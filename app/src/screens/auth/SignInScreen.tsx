@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { signIn } from '@/api/generated/api';
@@ -15,6 +15,7 @@ import { TextLink } from '@/components/TextLink';
 import { useServices } from '@/context/ServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useRequestForm } from '@/hooks/useRequestForm';
 import type { RootScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
@@ -23,7 +24,7 @@ import { Wordmark } from './Wordmark';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation('auth');
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { SignInAccessory } = useServices();
   const { startSession, hasExpired } = useSession();
   const { email, password } = useFieldSchemas();
@@ -36,7 +37,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   return (
     <Screen contentStyle={styles.content}>
       <View style={styles.brand}>
-        <Mascot size={windowHeight < 700 ? 124 : 204} />
+        <Mascot size={isShortWindow ? 124 : 204} />
         <Wordmark />
         <Text variant="quote" align="center" style={styles.tagline}>
           {t('signIn.tagline')}

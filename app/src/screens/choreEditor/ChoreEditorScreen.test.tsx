@@ -106,6 +106,7 @@ describe('limits', () => {
   it.each([
     ['a name of 30 emoji', { Name: ` ${'🧹'.repeat(30)} ` }, { name: '🧹'.repeat(30) }],
     ['rules of 200 rare kanji', { Rules: '𠮷'.repeat(200) }, { note: '𠮷'.repeat(200) }],
+    ['rules on two lines', { Rules: 'Inside\nOutside' }, { note: 'Inside\nOutside' }],
     ['a value of 0', { 'Value each time': '0' }, { unitValue: 0 }],
     ['the largest value', { 'Value each time': '100,000' }, { unitValue: 100_000 }],
     ['a full-width interval', { 'Due every (days)': '３６５' }, { intervalDays: 365 }],
@@ -121,6 +122,8 @@ describe('limits', () => {
   it.each([
     ['a blank name', { Name: '  ' }, /Give the chore a name/],
     ['a name of 31 emoji', { Name: '🧹'.repeat(31) }, /30 characters or fewer. This has 31/],
+    ['a name with a tab', { Name: 'Win\tdows' }, /hidden character/],
+    ['rules with a NUL', { Rules: 'In\u0000side' }, /hidden character/],
     ['rules of 201 characters', { Rules: 'é'.repeat(201) }, /200 characters or fewer/],
     ['a value past the limit', { 'Value each time': '100001' }, /¥100,000 or less/],
     ['an interval of 0', { 'Due every (days)': '0' }, /from 1 to 365/],

@@ -40,7 +40,7 @@ export function ChoreEditorScreen({
           {() => (
             <EmptyState
               message={t('editor.missing')}
-              action={{ label: t('common:done'), onPress: () => navigation.goBack() }}
+              action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
             />
           )}
         </QueryState>

@@ -3,14 +3,15 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { saveChoreTypeBodyNoteMax } from '@/api/generated/api.zod';
-import { AmountField } from '@/components/AmountField';
+import { AmountFormField } from '@/components/AmountFormField';
 import { Columns } from '@/components/Columns';
 import { FormField } from '@/components/FormField';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
+import { countCodePoints } from '@/hooks/useFieldSchemas';
 
 import { IconPicker } from './IconPicker';
-import { countCodePoints, type ChoreForm } from './useChoreForm';
+import type { ChoreForm } from './useChoreForm';
 
 /** The inputs have no `maxLength`: it counts UTF-16 units, and would cut pasted text silently. */
 export function ChoreFields({ form }: { form: ChoreForm }): ReactNode {
@@ -24,25 +25,10 @@ export function ChoreFields({ form }: { form: ChoreForm }): ReactNode {
         control={control}
         name="name"
         label={t('editor.name')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('unitValue')}
+        onNext={() => form.setFocus('unitValue')}
       />
       <Columns>
-        <Controller
-          control={control}
-          name="unitValue"
-          render={({ field, fieldState }) => (
-            <AmountField
-              ref={field.ref}
-              label={t('editor.value')}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-              onBlur={field.onBlur}
-            />
-          )}
-        />
+        <AmountFormField control={control} name="unitValue" label={t('editor.value')} />
         <FormField
           control={control}
           name="intervalDays"

@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -11,7 +10,11 @@ import {
   saveChoreTypeBodyUnitValueMax,
 } from '@/api/generated/api.zod';
 import { useAmountFormat, useAmountSchema } from '@/hooks/useAmountFormat';
-import { normalizeNumberText } from '@/lib/characters';
+import { useSaveChoreTypeMutation } from '@/hooks/useChoreTypeMutations';
+import { useEditForm, type EditForm } from '@/hooks/useEditForm';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { generateId } from '@/lib/ids';
+import { createIntegerSchema } from '@/lib/integerSchema';
 
 /** The fields as they are typed. */
 export interface ChoreFormValues {
@@ -23,7 +26,7 @@ export interface ChoreFormValues {
   active: boolean;
 }
 
-export type ChoreForm = UseFormReturn<ChoreFormValues, unknown, ChoreTypeRequest>;
+export type ChoreForm = EditForm<ChoreFormValues, ChoreTypeRequest>;
 
 const emptyValues: ChoreFormValues = {
   name: '',
@@ -34,55 +37,37 @@ const emptyValues: ChoreFormValues = {
   active: true,
 };
 
-/** Counts as the API's length limits do: Unicode code points, after trimming. */
-export function countCodePoints(text: string): number {
-  return [...text.trim()].length;
-}
-
-function isValidInterval(text: string): boolean {
-  return (
-    /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= saveChoreTypeBodyIntervalDaysMax
-  );
-}
+const intervalRange = { min: 1, max: saveChoreTypeBodyIntervalDaysMax };
 
 function useChoreSchema(): z.ZodType<ChoreTypeRequest, ChoreFormValues> {
   const { t } = useTranslation('chores');
   const unitValue = useAmountSchema({ max: saveChoreTypeBodyUnitValueMax });
-
-  function createTextSchema(max: number): z.ZodString {
-    return z
-      .string()
-      .trim()
-      .max(max, {
-        error: ({ input }) => t('editor.tooLong', { max, length: countCodePoints(String(input)) }),
-      });
-  }
+  const { createLineSchema, createMultilineSchema } = useFieldSchemas();
+  const interval = createIntegerSchema(intervalRange, t('editor.intervalInvalid', intervalRange));
 
   return z.object({
-    name: createTextSchema(saveChoreTypeBodyNameMax).min(1, t('editor.nameRequired')),
+    name: createLineSchema(saveChoreTypeBodyNameMax, t('editor.nameRequired')),
     unitValue,
     intervalDays: z
       .string()
-      .transform(normalizeNumberText)
-      .refine(
-        (text) => text === '' || isValidInterval(text),
-        t('editor.intervalInvalid', { max: saveChoreTypeBodyIntervalDaysMax }),
-      )
-      .transform((text) => (text === '' ? null : Number(text))),
-    note: createTextSchema(saveChoreTypeBodyNoteMax),
+      .transform((text) => text.trim() || null)
+      .pipe(interval.nullable()),
+    note: createMultilineSchema(saveChoreTypeBodyNoteMax),
     icon: z.enum(ChoreIcon),
     active: z.boolean(),
   });
 }
 
-/**
- * Returns the form for `choreType`, or an empty one. A partner's edit that arrives meanwhile fills
- * the fields that this user has not touched, so that saving does not undo it.
- */
+/** Returns the form that saves `choreType`, or an empty one that adds a chore type. */
 export function useChoreForm(choreType: ChoreType | undefined): ChoreForm {
+  const { t } = useTranslation(['chores', 'common']);
   const { formatAmountInput } = useAmountFormat();
-  return useForm({
-    resolver: zodResolver(useChoreSchema()),
+  const saveMutation = useSaveChoreTypeMutation();
+  // One id for every attempt, so that a retry after a lost response adds one chore.
+  const [id] = useState(() => choreType?.id ?? generateId());
+
+  return useEditForm({
+    schema: useChoreSchema(),
     defaultValues: emptyValues,
     values: choreType && {
       name: choreType.name,
@@ -92,6 +77,8 @@ export function useChoreForm(choreType: ChoreType | undefined): ChoreForm {
       icon: choreType.icon,
       active: choreType.active,
     },
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    getSuccessMessage: ({ name }) =>
+      choreType ? t('common:saved') : t('editor.created', { name }),
+    onSubmit: (data) => saveMutation.mutateAsync({ id, data }),
   });
 }

@@ -16,22 +16,21 @@ import { useToast } from '@/components/Toast';
 import { Touchable } from '@/components/Touchable';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useRestoreChoreTypeMutation } from '@/hooks/useChoreTypeMutations';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { sizes, spacing } from '@/theme';
 
 function ArchivedChoreRow({ choreType }: { choreType: ChoreType }): ReactNode {
   const { t } = useTranslation('chores');
   const { formatAmount } = useAmountFormat();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const restoreMutation = useRestoreChoreTypeMutation();
   const { id, name, icon, unitValue } = choreType;
 
   function restoreChoreType(): void {
-    restoreMutation.mutateAsync({ id }).then(
-      () => showToast({ message: t('archived.restored', { name }) }),
-      (error) => showToast({ message: getErrorMessage(error) }),
-    );
+    restoreMutation
+      .mutateAsync({ id })
+      .then(() => showToast({ message: t('archived.restored', { name }) }), showErrorToast);
   }
 
   return (

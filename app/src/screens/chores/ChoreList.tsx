@@ -37,7 +37,7 @@ export function ChoreList(props: ChoreListProps): ReactNode {
   const { choreTypes, saveOrder, moveChoreType } = useChoreOrder(props.choreTypes);
   const { waiting } = useAgreements();
   const today = useToday();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, { isInGestureList: true });
   const [isDragging, setIsDragging] = useState(false);
   // The list is gesture-handler's, whose scroll gesture would otherwise take over a fast drag.
   const scrollGestureProps = { enabled: !isDragging };

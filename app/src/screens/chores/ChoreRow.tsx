@@ -29,7 +29,7 @@ interface ChoreRowProps {
 /** A chore type with its value and status. */
 export function ChoreRow(props: ChoreRowProps): ReactNode {
   const { choreType, today, isWaiting, handle, onPress, onMoveUp, onMoveDown } = props;
-  const { t } = useTranslation('chores');
+  const { t } = useTranslation(['chores', 'agreements']);
   const { formatAmount } = useAmountFormat();
   const { formatDaysAgo } = useDateFormat();
   const { partner } = useMembers();
@@ -70,7 +70,7 @@ export function ChoreRow(props: ChoreRowProps): ReactNode {
             </Text>
             {isWaiting && partner && (
               <Text variant="caption" color="primary">
-                {t('row.waiting', { name: partner.name })}
+                {t('agreements:waiting', { name: partner.name })}
               </Text>
             )}
           </View>

@@ -29,7 +29,7 @@ import { ChoreList } from './ChoreList';
 
 /** The household's chore types in their shared order, under any change that waits for this user. */
 export function ChoresScreen({ navigation }: TabScreenProps<'Chores'>): ReactNode {
-  const { t } = useTranslation('chores');
+  const { t } = useTranslation(['chores', 'activity']);
   const queryClient = useQueryClient();
   const choreTypesQuery = useChoreTypes();
   const { toReview } = useAgreements();
@@ -59,7 +59,6 @@ export function ChoresScreen({ navigation }: TabScreenProps<'Chores'>): ReactNod
       {() => (
         <EmptyState
           message={t('empty')}
-          paired={partner !== null}
           action={{ label: t('add'), icon: Plus, onPress: () => openEditor() }}
         />
       )}
@@ -72,7 +71,7 @@ export function ChoresScreen({ navigation }: TabScreenProps<'Chores'>): ReactNod
       <RowGroup>
         <Row
           strong
-          label={t('activity')}
+          label={t('activity:label')}
           description={t('activityDescription')}
           leading={
             <IconTile>

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import type { ChoreType } from '@/api/generated/api.schemas';
-import { useToast } from '@/components/Toast';
 import { useReorderChoreTypesMutation } from '@/hooks/useChoreTypeMutations';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 interface ChoreOrder {
   choreTypes: ChoreType[];
@@ -23,8 +22,7 @@ function sortByIds(choreTypes: ChoreType[], ids: string[]): ChoreType[] {
 /** Shows a new order at once, and falls back to the stored one if saving it fails. */
 export function useChoreOrder(storedChoreTypes: ChoreType[]): ChoreOrder {
   const { t } = useTranslation('chores');
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const { mutate } = useReorderChoreTypesMutation();
   // State, not the query cache: a dropped row jumps back unless its list reorders in the same render.
   const [unsavedIds, setUnsavedIds] = useState<string[]>();
@@ -36,7 +34,7 @@ export function useChoreOrder(storedChoreTypes: ChoreType[]): ChoreOrder {
     mutate(
       { data: { ids } },
       {
-        onError: (error) => showToast({ message: getErrorMessage(error) }),
+        onError: showErrorToast,
         onSettled: () => setUnsavedIds(undefined),
       },
     );

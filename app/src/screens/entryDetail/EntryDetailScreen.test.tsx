@@ -78,6 +78,12 @@ it("shows the partner's thanks", async () => {
   expect(screen.getByText('Ken said thanks')).toBeOnTheScreen();
 });
 
+it('does not credit the present partner with thanks from before they joined', async () => {
+  await renderEntry({ thanked: true, createdAt: '2025-06-01T08:00:00.000Z' });
+
+  expect(screen.getByText('Thanked')).toBeOnTheScreen();
+});
+
 it('says that a deleted entry was deleted', async () => {
   await renderEntry({ deleted: true });
 

@@ -28,10 +28,10 @@ export function EntryDetailScreen({
   route,
   navigation,
 }: RootScreenProps<'EntryDetail'>): ReactNode {
-  const { t } = useTranslation('entries');
+  const { t } = useTranslation(['entries', 'common']);
   const userId = useUser().id;
   const query = useEntry(route.params.entryId);
-  const backAction = { label: t('detail.goBack'), onPress: () => navigation.goBack() };
+  const backAction = { label: t('common:goBack'), onPress: () => navigation.goBack() };
 
   function renderEntry(entry: Entry): ReactNode {
     if (entry.deleted) {

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/api/generated/api.schemas';
@@ -12,6 +12,7 @@ import { useUnsavedChangesGuard } from '@/components/useUnsavedChangesGuard';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useEntryTime } from '@/hooks/useEntryTime';
 import { useEntryWrites, type EntryInput } from '@/hooks/useEntryWrites';
+import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { pickEntryChore } from '@/outbox/entryWrites';
 import { getEntryAmount } from '@/outbox/pendingEntries';
 
@@ -26,7 +27,6 @@ export function EntryEditor({ entry }: { entry: Entry }): ReactNode {
   const { findTimeError } = useEntryTime();
   const [changes, setChanges] = useState<Partial<EntryInput>>({});
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const isSubmitted = useRef(false);
 
   const storedChore = pickEntryChore(entry);
   const {
@@ -40,13 +40,11 @@ export function EntryEditor({ entry }: { entry: Entry }): ReactNode {
     doneAt.getTime() !== Date.parse(entry.doneAt);
   const timeError = changes.doneAt && findTimeError(changes.doneAt);
   const { discardSheet, goBackUnguarded } = useUnsavedChangesGuard(isChanged);
+  const submitWrite = useSingleWrite(goBackUnguarded);
 
-  async function submitWrite(storeWrite: () => Promise<boolean>): Promise<void> {
-    if (isSubmitted.current) return;
-    isSubmitted.current = true;
+  function confirmDelete(): void {
     setIsConfirmingDelete(false);
-    if (await storeWrite()) goBackUnguarded();
-    else isSubmitted.current = false;
+    void submitWrite(() => deleteEntry(entry));
   }
 
   return (
@@ -86,7 +84,7 @@ export function EntryEditor({ entry }: { entry: Entry }): ReactNode {
         })}
         confirmLabel={t('common:delete')}
         destructive
-        onConfirm={() => submitWrite(() => deleteEntry(entry))}
+        onConfirm={confirmDelete}
         onCancel={() => setIsConfirmingDelete(false)}
       />
       {discardSheet}

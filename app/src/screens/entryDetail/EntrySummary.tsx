@@ -57,9 +57,7 @@ export function EntrySummary({ entry }: { entry: Entry }): ReactNode {
           {t('detail.unitValue', { amount: formatAmount(entry.valueSnapshot) })}
         </Text>
       </HeroCard>
-      {!!thanks.description && (
-        <Banner tone="secondary" icon={Heart} message={thanks.description} />
-      )}
+      {!!thanks.description && <Banner tone="primary" icon={Heart} message={thanks.description} />}
       {thanks.sendThanks && (
         <Button
           label={t('thanks.button', { name })}

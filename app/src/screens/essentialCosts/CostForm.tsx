@@ -21,18 +21,18 @@ import { sumItems, useCostSchema } from './useCostSchema';
 
 /** Edits one member's costs, as a single amount or item by item. */
 export function CostForm({ cost }: { cost: MemberCost }): ReactNode {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'forms', 'common']);
   const { format, formatAmount, formatAmountInput } = useAmountFormat();
   const amountSchema = useAmountSchema();
-  const save = useSaveSettings();
+  const saveMutation = useSaveSettings();
   const { control, submit, getValues, setValue, setFocus, formState, discardSheet } = useEditForm({
     schema: useCostSchema(),
-    defaultValues: {
+    values: {
       monthlyAmount: cost.monthlyAmount > 0 ? formatAmountInput(cost.monthlyAmount) : '',
       items: cost.items.map(({ label, amount }) => ({ label, amount: formatAmountInput(amount) })),
     },
-    onSubmit: (values) =>
-      save.mutateAsync({ data: { essentialCosts: [{ userId: cost.userId, ...values }] } }),
+    onSubmit: (output) =>
+      saveMutation.mutateAsync({ data: { essentialCosts: [{ userId: cost.userId, ...output }] } }),
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'items' });
   const items = useWatch({ control, name: 'items' });
@@ -76,14 +76,14 @@ export function CostForm({ cost }: { cost: MemberCost }): ReactNode {
       ))}
       {fields.length < maxItemCount ? (
         <Button
-          label={t(hasItems ? 'costs.addItem' : 'costs.itemize')}
+          label={t(hasItems ? 'forms:items.add' : 'costs.itemize')}
           icon={Plus}
           variant="outline"
           size="compact"
           onPress={addItem}
         />
       ) : (
-        <Text variant="caption">{t('costs.itemLimit', { max: maxItemCount })}</Text>
+        <Text variant="caption">{t('forms:items.limit', { max: maxItemCount })}</Text>
       )}
       {hasItems && !!totalError && <Banner tone="error" message={totalError} />}
       <FormSubmit control={control} label={t('common:save')} onPress={submit} />

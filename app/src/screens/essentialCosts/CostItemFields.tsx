@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AmountFormField } from '@/components/AmountFormField';
 import { FormField } from '@/components/FormField';
@@ -18,6 +18,11 @@ interface CostItemFieldsProps {
   onRemove: () => void;
 }
 
+/** What the remove button clears to be level with the first input, at a font scale of 1. */
+const labelHeight = 16;
+const labelGap = 9;
+const maxFontScaleSideBySide = 1.3;
+
 export function CostItemFields({
   control,
   index,
@@ -25,40 +30,45 @@ export function CostItemFields({
   onRemove,
 }: CostItemFieldsProps): ReactNode {
   const { t } = useTranslation('settings');
+  const { fontScale } = useWindowDimensions();
+  const isSideBySide = fontScale <= maxFontScaleSideBySide;
   const number = index + 1;
   return (
     <View style={styles.item}>
-      <View style={styles.label}>
-        <FormField
-          control={control}
-          name={`items.${index}.label`}
-          label={t('costs.itemLabel', { number })}
-          placeholder={index === 0 ? t('costs.itemPlaceholder') : undefined}
-          onNext={onLabelSubmit}
-        />
-      </View>
-      <View style={styles.amount}>
-        <AmountFormField
-          control={control}
-          name={`items.${index}.amount`}
-          label={t('costs.itemAmount', { number })}
-        />
+      <View style={[styles.fields, isSideBySide && styles.row]}>
+        <View style={isSideBySide && styles.label}>
+          <FormField
+            control={control}
+            name={`items.${index}.label`}
+            label={t('costs.itemLabel', { number })}
+            placeholder={index === 0 ? t('costs.itemPlaceholder') : undefined}
+            onNext={onLabelSubmit}
+          />
+        </View>
+        <View style={isSideBySide && styles.amount}>
+          <AmountFormField
+            control={control}
+            name={`items.${index}.amount`}
+            label={t('costs.itemAmount', { number })}
+          />
+        </View>
       </View>
       <IconButton
         icon={X}
         label={t('costs.removeItem', { number })}
         color="textSecondary"
         onPress={onRemove}
-        style={styles.remove}
+        style={[styles.remove, { marginTop: labelHeight * fontScale + labelGap }]}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', gap: spacing.sm },
+  item: { flexDirection: 'row' },
+  fields: { flex: 1, gap: spacing.sm },
+  row: { flexDirection: 'row' },
   label: { flex: 5 },
   amount: { flex: 4 },
-  // Level with the inputs, under their labels.
-  remove: { marginTop: 25, marginLeft: -spacing.sm, marginRight: -12 },
+  remove: { marginRight: -12 },
 });

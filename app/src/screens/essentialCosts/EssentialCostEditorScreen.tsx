@@ -11,16 +11,20 @@ import type { RootScreenProps } from '@/navigation/types';
 import { CostForm } from './CostForm';
 
 export function EssentialCostEditorScreen({
+  navigation,
   route,
 }: RootScreenProps<'EssentialCostEditor'>): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'agreements', 'common']);
   const { partner } = useMembers();
   const cost = useEssentialCosts().find(({ userId }) => userId === route.params.userId);
 
   if (!cost) {
     return (
       <Screen>
-        <EmptyState paired={false} message={t('costs.memberLeft')} />
+        <EmptyState
+          message={t('costs.memberLeft')}
+          action={{ label: t('common:goBack'), onPress: () => navigation.goBack() }}
+        />
       </Screen>
     );
   }
@@ -33,7 +37,7 @@ export function EssentialCostEditorScreen({
             ? t('costs.ownTitle')
             : t('costs.partnerTitle', { name: cost.member.name })
         }
-        description={partner ? t('costs.agreementNote', { name: partner.name }) : undefined}
+        description={partner ? t('agreements:notice', { name: partner.name }) : undefined}
       />
       <CostForm cost={cost} />
     </Screen>

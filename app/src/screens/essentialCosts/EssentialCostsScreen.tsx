@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AgreementCard } from '@/components/AgreementCard';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAccount } from '@/hooks/useAccount';
@@ -18,10 +19,6 @@ export function EssentialCostsScreen({ navigation }: RootScreenProps<'EssentialC
   const costs = useEssentialCosts();
   const { toReview, waiting } = useAgreements();
 
-  function openEditor(userId: string | null): void {
-    if (userId) navigation.navigate('EssentialCostEditor', { userId });
-  }
-
   return (
     <Screen onRefresh={refetch}>
       <ScreenHeader
@@ -29,16 +26,14 @@ export function EssentialCostsScreen({ navigation }: RootScreenProps<'EssentialC
         title={t('costs.title')}
         description={t('costs.description')}
       />
-      <AgreementCard
-        agreements={toReview.filter(({ costUserId }) => costUserId !== null)}
-        onChange={({ costUserId }) => openEditor(costUserId)}
-      />
+      <OfflineBanner />
+      <AgreementCard agreements={toReview.filter(({ costUserId }) => costUserId !== null)} />
       {costs.map((cost) => (
         <MemberCostCard
           key={cost.userId}
           cost={cost}
           isWaiting={waiting.some(({ costUserId }) => costUserId === cost.userId)}
-          onPress={() => openEditor(cost.userId)}
+          onPress={() => navigation.navigate('EssentialCostEditor', { userId: cost.userId })}
         />
       ))}
     </Screen>

@@ -22,7 +22,7 @@ interface MemberCostCardProps {
 
 /** One member's monthly amount over its items. The whole card opens the editor. */
 export function MemberCostCard({ cost, isWaiting, onPress }: MemberCostCardProps): ReactNode {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'agreements']);
   const { formatAmount } = useAmountFormat();
   const { partner } = useMembers();
   const { member, monthlyAmount, items } = cost;
@@ -60,8 +60,8 @@ export function MemberCostCard({ cost, isWaiting, onPress }: MemberCostCardProps
           </View>
         ))}
         {isWaiting && partner && (
-          <Text variant="captionStrong" color="warning">
-            {t('costs.waiting', { name: partner.name })}
+          <Text variant="caption" color="primary">
+            {t('agreements:waiting', { name: partner.name })}
           </Text>
         )}
       </Card>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '@/testing/forms';
 import {
+  advanceTime,
   buildAgreement,
   buildHousehold,
   createMemoryApi,
@@ -81,7 +82,7 @@ it('keeps the amount of the last item that is removed', async () => {
 });
 
 it.each([
-  ['an item without a name', { 'Item 2': ' ', 'Amount 2': '1' }, /Name this item/],
+  ['an item without a name', { 'Item 2': ' ', 'Amount 2': '1' }, /Give this item a name/],
   ['items past the limit', { 'Item 2': 'Loan', 'Amount 2': '100000000' }, /add up to more than/],
 ])('names the cause for %s', async (_description, fields, expectedMessage) => {
   await openCosts();
@@ -104,6 +105,36 @@ it('keeps the typed amount when offline', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent(/offline/);
   expect(screen.getByLabelText('Monthly amount')).toHaveDisplayValue(/500/);
+});
+
+it("keeps the partner's simultaneous edit of items that the user has not touched", async () => {
+  const { api, emitEvent } = await openCosts();
+  await pressButton(/Ken's costs/);
+  const items = [commute, { label: 'Loan', amount: 2000 }];
+  api.state.household.essentialCosts[1] = { userId: KEN_ID, monthlyAmount: 10000, items };
+  await emitEvent({ type: 'household_changed', actorId: KEN_ID });
+  await screen.findByLabelText('Item 2');
+
+  await pressButton('Save');
+
+  expect(getSavedCosts(api)).toEqual([{ userId: KEN_ID, monthlyAmount: 10000, items }]);
+});
+
+it("keeps a typed item when the partner's edit arrives", async () => {
+  const { api, emitEvent } = await openCosts();
+  await pressButton(/Ken's costs/);
+  await pressButton('Add an item');
+  await fillFields({ 'Item 2': 'Medicine', 'Amount 2': '3500' });
+  api.state.household.essentialCosts[1] = {
+    userId: KEN_ID,
+    monthlyAmount: 9000,
+    items: [{ ...commute, amount: 9000 }],
+  };
+
+  await emitEvent({ type: 'household_changed', actorId: KEN_ID });
+  await advanceTime(1_000);
+
+  expect(screen.getByLabelText('Item 2')).toHaveDisplayValue('Medicine');
 });
 
 it("marks the user's own change as waiting for the partner", async () => {

@@ -21,10 +21,10 @@ export function sumItems(items: Pick<CostItem, 'amount'>[]): number {
 
 /** Returns the schema of the cost editor. With items, the monthly amount is their sum. */
 export function useCostSchema(): z.ZodType<Cost, CostValues> {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation('forms');
   const { formatShortAmount } = useAmountFormat();
   const amount = useAmountSchema();
-  const label = useFieldSchemas().createLineSchema(maxLabelLength, t('costs.itemRequired'));
+  const label = useFieldSchemas().createLineSchema(maxLabelLength, t('items.nameRequired'));
 
   return z
     .custom<CostValues>()
@@ -39,6 +39,6 @@ export function useCostSchema(): z.ZodType<Cost, CostValues> {
     }))
     .refine(({ monthlyAmount }) => monthlyAmount <= MAX_INPUT_AMOUNT, {
       path: ['monthlyAmount'],
-      message: t('costs.totalTooLarge', { max: formatShortAmount(MAX_INPUT_AMOUNT) }),
+      message: t('items.sumTooLarge', { max: formatShortAmount(MAX_INPUT_AMOUNT) }),
     });
 }

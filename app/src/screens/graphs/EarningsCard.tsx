@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { EarningsPage } from '@/hooks/useGraphs';
 import { useToday } from '@/hooks/useToday';
@@ -32,6 +33,7 @@ export function EarningsCard({ query, pageIndex, onPageChange }: EarningsCardPro
   const today = useToday();
   const { data: page, isPlaceholderData } = query;
   const range = page && describeRange(page);
+  useAnnouncement(pageIndex > 0 ? range : undefined);
 
   function describeRange({ interval, start, end }: EarningsPage): string {
     if (interval !== 'month') {
@@ -55,7 +57,7 @@ export function EarningsCard({ query, pageIndex, onPageChange }: EarningsCardPro
           disabled={!page?.hasEarlierPage}
           onPress={() => !isPlaceholderData && onPageChange(pageIndex + 1)}
         />
-        <Text variant="label" align="center" aria-live="polite" style={styles.range}>
+        <Text variant="label" align="center" style={styles.range}>
           {range}
         </Text>
         <IconButton

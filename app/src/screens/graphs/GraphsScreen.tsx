@@ -12,7 +12,6 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useChoreTypes } from '@/hooks/useChoreTypes';
 import { useEarningsGraph } from '@/hooks/useGraphs';
-import { useMembers } from '@/hooks/useMembers';
 import type { TabScreenProps } from '@/navigation/types';
 
 import { ChoreCountSection } from './ChoreCountSection';
@@ -21,9 +20,8 @@ import { useEarningsHeadline } from './useEarningsHeadline';
 
 /** Earnings per partner over time, and the count per chore in a period. */
 export function GraphsScreen({ navigation }: TabScreenProps<'Graphs'>): ReactNode {
-  const { t } = useTranslation('graphs');
+  const { t } = useTranslation(['graphs', 'home']);
   const queryClient = useQueryClient();
-  const { partner } = useMembers();
   const [selection, setSelection] = useState({ interval: 'day' as GraphInterval, pageIndex: 0 });
   const { interval, pageIndex } = selection;
   const earningsQuery = useEarningsGraph(interval, pageIndex);
@@ -37,9 +35,8 @@ export function GraphsScreen({ navigation }: TabScreenProps<'Graphs'>): ReactNod
       {hasNoEntries ? (
         <EmptyState
           message={t('empty')}
-          paired={partner !== null}
           action={{
-            label: t('logChore'),
+            label: t('home:logChore'),
             icon: Plus,
             onPress: () => navigation.navigate('LogChore'),
           }}

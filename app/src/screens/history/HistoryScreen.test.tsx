@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/forms';
 import {
   advanceTime,
   buildSettlement,
@@ -7,7 +8,6 @@ import {
   KEN_ID,
   renderApp,
 } from '@/testing/renderApp';
-import { pressButton } from '@/testing/settleHelpers';
 
 const paidAt = '2026-01-03T09:00:00.000Z';
 
@@ -33,9 +33,9 @@ it('says what will appear while it is empty', async () => {
 });
 
 it('opens the breakdown of a settlement', async () => {
-  const app = await renderHistory([buildSettlement()]);
+  await renderHistory([buildSettlement()]);
 
-  await pressButton(app, 'December 2025');
+  await pressButton('December 2025');
 
   expect(await screen.findByText('December is even.')).toBeVisible();
 });
@@ -44,7 +44,9 @@ it.each([
   ['Paid', { paidAt1: paidAt, paidAt2: paidAt }],
   ['Paid', { paidAt1: paidAt, outstanding2: 0 }],
   ['You paid', { paidAt1: paidAt }],
-  ['They paid', { paidAt2: paidAt }],
+  ['Partner paid', { paidAt2: paidAt }],
+  ['You received', { paidAt1: paidAt, outstanding1: -2_000 }],
+  ['Partner received', { paidAt2: paidAt, outstanding2: -2_000 }],
   ['Replaced', { state: 'replaced', paidAt1: paidAt, paidAt2: paidAt }],
   ['Reopened', { state: 'reopened' }],
 ])('shows "%s" for %j', async (status, overrides) => {
@@ -72,7 +74,7 @@ it('offers Retry when the next page fails', async () => {
   app.api.fail('GET /settlements', { times: 1 });
   await scrollToEnd();
 
-  await pressButton(app, 'Retry');
+  await pressButton('Retry');
   await advanceTime(0);
 
   expect(screen.getByTestId('history-list').props.data).toHaveLength(31);

@@ -20,7 +20,7 @@ import { SettlementCard } from './SettlementCard';
 /** Past settlements, last confirmed first. */
 export function HistoryScreen({ navigation }: RootScreenProps<'History'>): ReactNode {
   const { t } = useTranslation('history');
-  const { splitEnabled, members } = useHousehold();
+  const { splitEnabled } = useHousehold();
   const query = useSettlementHistory();
   const pagedListProps = usePagedList(query);
 
@@ -53,7 +53,6 @@ export function HistoryScreen({ navigation }: RootScreenProps<'History'>): React
           >
             {() => (
               <EmptyState
-                paired={members.length === 2}
                 message={t('empty.message')}
                 description={t('empty.description')}
                 action={splitEnabled ? settleAction : undefined}

@@ -22,6 +22,8 @@ const statusTones = {
   paid: 'success',
   selfPaid: 'primary',
   partnerPaid: 'primary',
+  selfReceived: 'primary',
+  partnerReceived: 'primary',
 } as const;
 
 /** A partner with nothing to pay or get back has nothing to mark. */
@@ -31,13 +33,14 @@ function isPartPaid(settlement: Settlement, { fieldSuffix }: Party): boolean {
   );
 }
 
-/** An unpaid settlement has no status, so a couple who never marks payments sees no reproach. */
+/** An unpaid settlement has no status, because marking payments is optional. */
 function getStatus(settlement: Settlement, parties: Parties): keyof typeof statusTones | null {
   if (settlement.state !== 'active') return settlement.state;
   if (settlement.reopenRequestedBy !== null) return 'reopenRequested';
   if (parties.every((party) => isPartPaid(settlement, party))) return 'paid';
-  const payer = parties.find(({ fieldSuffix }) => settlement[`paidAt${fieldSuffix}`] !== null);
-  return payer ? `${payer.role}Paid` : null;
+  const party = parties.find(({ fieldSuffix }) => settlement[`paidAt${fieldSuffix}`] !== null);
+  if (!party) return null;
+  return `${party.role}${settlement[`outstanding${party.fieldSuffix}`] < 0 ? 'Received' : 'Paid'}`;
 }
 
 /** A settlement in History: its dates, its status and both shares. */

@@ -34,14 +34,24 @@ export function EarningsCard({ earnings }: Pick<Home, 'earnings'>): ReactNode {
   if (!partner) {
     return (
       <HeroCard style={styles.loneCard}>
-        <View style={{ flexGrow: 1, flexBasis: ownColumn.formattedAmount.length * heroGlyphWidth }}>
+        <View
+          style={[
+            styles.loneAmount,
+            { flexBasis: ownColumn.formattedAmount.length * heroGlyphWidth },
+          ]}
+        >
           <MemberAmounts
             members={[ownColumn]}
             fractionDigits={format.currencyDigits}
             showSplitBar={false}
           />
         </View>
-        <Button label={t('invite')} size="compact" onPress={() => navigation.navigate('Invite')} />
+        <Button
+          label={t('invite')}
+          size="compact"
+          style={styles.invite}
+          onPress={() => navigation.navigate('Invite')}
+        />
       </HeroCard>
     );
   }
@@ -68,4 +78,7 @@ export function EarningsCard({ earnings }: Pick<Home, 'earnings'>): ReactNode {
 
 const styles = StyleSheet.create({
   loneCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The amount takes the free width of a shared line. On a line of its own, the button fills it.
+  loneAmount: { flexGrow: 1000 },
+  invite: { flexGrow: 1 },
 });

@@ -41,7 +41,7 @@ export function HomeHeader({ home }: { home: Home }): ReactNode {
     <ScreenHeader
       label={`${formatPeriod(period)} · ${describeTimeLeft()}`}
       title={getHeadline()}
-      accessory={hasMascot && <Mascot size={78} halo={false} paired={partner !== null} />}
+      accessory={hasMascot && <Mascot size={78} halo={false} />}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useLatestSettlement } from '@/hooks/useSettlements';
 
 import { PushPrompt } from './PushPrompt';
 
-/** The most pressing question for the user. Home asks only one at a time. */
+/** The prompt with the highest priority. Home shows only one at a time. */
 export function HomePrompt(): ReactNode {
   const { partner } = useMembers();
   const { data: settlement } = useLatestSettlement();

@@ -61,6 +61,17 @@ describe('summary', () => {
     expect(getButton(/^Dishes, Former partner/)).toBeOnTheScreen();
   });
 
+  it('moves to the next day when it returns to the foreground offline', async () => {
+    const app = await renderHome({ entries: [buildEntry()] });
+    await app.setOnline(false);
+    await app.setForeground(false);
+    jest.setSystemTime(Date.now() + 86_400_000);
+
+    await app.setForeground(true);
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+  });
+
   it("moves a cached day's entries to Yesterday after midnight", async () => {
     const app = await renderHome({ entries: [buildEntry()] });
     await app.setOnline(false);

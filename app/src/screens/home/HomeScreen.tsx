@@ -59,8 +59,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
             <>
               <HomeHeader home={home} />
               <EarningsCard earnings={home.earnings} />
-              <OfflineBanner />
               <QuickLogPills today={home.today} />
+              {/* Whatever a tap on a pill can show or resize comes after the pills. */}
+              <OfflineBanner />
               <RefusalNotices />
               {splitEnabled && home.duePeriod && <DuePeriodCard period={home.duePeriod} />}
               <HomePrompt />

@@ -9,15 +9,13 @@ import { EntryRow } from '@/components/EntryRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useMembers } from '@/hooks/useMembers';
 
 /** The latest entries by day, and the way to all of them. */
 export function RecentEntries({ entries, today }: Pick<Home, 'entries' | 'today'>): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatRelativeDay } = useDateFormat();
-  const { partner } = useMembers();
-  if (entries.length === 0) return <EmptyState message={t('empty')} paired={partner !== null} />;
+  if (entries.length === 0) return <EmptyState message={t('empty')} />;
 
   const dates = [...new Set(entries.map(({ localDate }) => localDate))];
   return (

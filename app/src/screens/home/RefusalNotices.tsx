@@ -16,7 +16,7 @@ export function RefusalNotices(): ReactNode {
   const { logEntry } = useEntryWrites();
 
   // The id is reused, so a double tap logs one entry, and queueing it clears the notice.
-  function logAgain({ entry }: Notice): void {
+  function resubmitEntry({ entry }: Notice): void {
     void logEntry({ id: entry.id, chore: pickEntryChore(entry), quantity: entry.quantity });
   }
 
@@ -30,7 +30,7 @@ export function RefusalNotices(): ReactNode {
       })}
       action={
         canLogAgain(notice)
-          ? { label: t('notice.logNow'), onPress: () => logAgain(notice) }
+          ? { label: t('notice.logNow'), onPress: () => resubmitEntry(notice) }
           : undefined
       }
       onDismiss={() => void outbox.dismissNotice(notice.entry.id)}

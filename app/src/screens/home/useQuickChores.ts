@@ -20,7 +20,7 @@ function rankChores(choreTypes: ChoreType[], today: string): ChoreType[] {
     );
 }
 
-/** Returns the chores for one-tap logging. Their order changes only while Home is out of sight. */
+/** Returns the chores for one-tap logging. Their order changes only while Home is not visible. */
 export function useQuickChores(choreTypes: ChoreType[], today: string): ChoreType[] {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();

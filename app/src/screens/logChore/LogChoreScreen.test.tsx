@@ -52,9 +52,14 @@ it('makes one entry of a double tap', async () => {
   expect(api.getRequests('POST /entries')).toHaveLength(1);
 });
 
-it('keeps the quantity within 1 to 10', async () => {
+it('offers no quantity under 1', async () => {
   await renderWithLaundry();
+
   expect(getButton('Fewer')).toBeDisabled();
+});
+
+it('stops the quantity at 10', async () => {
+  await renderWithLaundry();
 
   const moreButton = getButton('More');
   for (let pressCount = 0; pressCount < 12; pressCount += 1) fireEvent.press(moreButton);

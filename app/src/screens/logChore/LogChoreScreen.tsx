@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -17,6 +17,7 @@ import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { isChoreLoggable, useChoreTypes } from '@/hooks/useChoreTypes';
 import { useEntryTime } from '@/hooks/useEntryTime';
 import { useEntryWrites } from '@/hooks/useEntryWrites';
+import { useSingleWrite } from '@/hooks/useSingleWrite';
 import { generateId } from '@/lib/ids';
 import type { RootScreenProps } from '@/navigation/types';
 import { convertToEntryChore } from '@/outbox/entryWrites';
@@ -41,24 +42,17 @@ export function LogChoreScreen({ navigation }: RootScreenProps<'LogChore'>): Rea
   const [choreTypeId, setChoreTypeId] = useState<string>();
   const [doneAt, setDoneAt] = useState<Date>();
   const [quantity, setQuantity] = useState(1);
-  const isSubmitted = useRef(false);
   const { discardSheet, goBackUnguarded } = useUnsavedChangesGuard(!!doneAt || quantity !== 1);
+  const submitWrite = useSingleWrite(goBackUnguarded);
 
   const choreTypes = choreTypesQuery.data?.filter(isChoreLoggable) ?? [];
   const choreType = choreTypes.find((candidate) => candidate.id === choreTypeId);
   const timeError = doneAt && findTimeError(doneAt);
 
-  async function submitEntry(): Promise<void> {
-    if (!choreType || isSubmitted.current) return;
-    isSubmitted.current = true;
-    const isStored = await logEntry({
-      id,
-      chore: convertToEntryChore(choreType),
-      quantity,
-      doneAt,
-    });
-    if (isStored) goBackUnguarded();
-    else isSubmitted.current = false;
+  function submitEntry(): void {
+    if (!choreType) return;
+    const chore = convertToEntryChore(choreType);
+    void submitWrite(() => logEntry({ id, chore, quantity, doneAt }));
   }
 
   const areFieldsPinned = height / fontScale >= minHeightForPinnedFields;

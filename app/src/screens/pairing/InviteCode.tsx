@@ -31,7 +31,7 @@ export function InviteCode(): ReactNode {
   const household = useHousehold();
   const setHousehold = useSetHousehold();
   const invite = useActiveInvite();
-  const renewal = useRenewInvite({
+  const renewMutation = useRenewInvite({
     mutation: {
       onSuccess: (renewedHousehold) => {
         setHousehold(renewedHousehold);
@@ -52,8 +52,8 @@ export function InviteCode(): ReactNode {
         </Text>
         <Button
           label={t('invite.renew')}
-          loading={renewal.isPending}
-          onPress={() => renewal.mutate()}
+          loading={renewMutation.isPending}
+          onPress={() => renewMutation.mutate()}
         />
       </HeroCard>
     );
@@ -97,8 +97,8 @@ export function InviteCode(): ReactNode {
           icon={RefreshCw}
           label={t('invite.renew')}
           color="textSecondary"
-          disabled={renewal.isPending}
-          onPress={() => renewal.mutate()}
+          disabled={renewMutation.isPending}
+          onPress={() => renewMutation.mutate()}
           style={styles.renew}
         />
       </HeroCard>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Mascot } from '@/components/Mascot';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useMembers } from '@/hooks/useMembers';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -15,7 +16,7 @@ import { InviteCode } from './InviteCode';
 /** Shows the invite code, and turns into a welcome when the partner joins. */
 export function InviteScreen({ navigation }: RootScreenProps<'Invite'>): ReactNode {
   const { t } = useTranslation('pairing');
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { refetch } = useAccount();
   const { partner } = useMembers();
 
@@ -27,7 +28,7 @@ export function InviteScreen({ navigation }: RootScreenProps<'Invite'>): ReactNo
         description={partner ? t('invite.joinedHint') : undefined}
       />
       <View style={styles.mascot}>
-        <Mascot paired={partner !== null} size={windowHeight < 700 ? 110 : 200} />
+        <Mascot size={isShortWindow ? 110 : 200} />
       </View>
       {!partner && <InviteCode />}
       <Button

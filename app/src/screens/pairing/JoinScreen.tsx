@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { joinHousehold } from '@/api/generated/api';
+import { useJoinHousehold } from '@/api/generated/api';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { EmptyState } from '@/components/EmptyState';
 import { FormField } from '@/components/FormField';
@@ -21,9 +21,14 @@ import { fonts } from '@/theme';
 /** Takes an invite code. A lone member's own household is deleted by joining, after a warning. */
 export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>): ReactNode {
   const { t } = useTranslation('pairing');
-  const memberCount = useAccount().data?.household?.members.length ?? 0;
+  const { data: account, refetch: refetchAccount } = useAccount();
+  const memberCount = account?.household?.members.length ?? 0;
   const leaveCurrentHousehold = memberCount === 1;
   const setHousehold = useSetHousehold();
+  const joinMutation = useJoinHousehold({
+    // After a lost response the user has joined, and the account then leads on to Home.
+    mutation: { onSuccess: setHousehold, onError: () => void refetchAccount() },
+  });
   const [isConfirming, setIsConfirming] = useState(false);
   const { control, submit, handleSubmit } = useRequestForm({
     schema: z.object({
@@ -39,8 +44,8 @@ export function JoinScreen({ navigation, route }: RootScreenProps<'Join'>): Reac
       invite_own: 'inviteCode',
       household_full: 'inviteCode',
     },
-    onSubmit: async ({ inviteCode }) =>
-      setHousehold(await joinHousehold({ inviteCode, leaveCurrentHousehold })),
+    onSubmit: ({ inviteCode }) =>
+      joinMutation.mutateAsync({ data: { inviteCode, leaveCurrentHousehold } }),
   });
   const requestJoin = leaveCurrentHousehold ? handleSubmit(() => setIsConfirming(true)) : submit;
 

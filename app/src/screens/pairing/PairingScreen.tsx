@@ -1,7 +1,7 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCreateHousehold } from '@/api/generated/api';
 import { Banner } from '@/components/Banner';
@@ -17,6 +17,7 @@ import { Text } from '@/components/Text';
 import { useSession } from '@/context/SessionContext';
 import { useAccount, useSetHousehold, useUser } from '@/hooks/useAccount';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocale } from '@/i18n';
 import { getCurrencyDigits } from '@/lib/amounts';
 import { getCurrencyName, getDeviceCurrency } from '@/lib/currencies';
@@ -27,7 +28,7 @@ import { spacing } from '@/theme';
 export function PairingScreen({ navigation }: RootScreenProps<'Pairing'>): ReactNode {
   const { t } = useTranslation(['pairing', 'settings', 'account']);
   const { languageTag } = useLocale();
-  const { height: windowHeight } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const [deviceLocale] = useLocales();
   const [{ timeZone }] = useCalendars();
   const user = useUser();
@@ -37,14 +38,14 @@ export function PairingScreen({ navigation }: RootScreenProps<'Pairing'>): React
   const setHousehold = useSetHousehold();
   const [currency, setCurrency] = useState(() => getDeviceCurrency(deviceLocale));
   const [isCurrencySheetOpen, setIsCurrencySheetOpen] = useState(false);
-  const creation = useCreateHousehold({
+  const createMutation = useCreateHousehold({
     // After a lost response the household exists, and the account then leads on to it.
     mutation: { onSuccess: setHousehold, onError: () => void refetchAccount() },
   });
 
   function createHousehold(): void {
     const currencyDigits = getCurrencyDigits(currency);
-    creation.mutate({ data: { currency, currencyDigits, timeZone: timeZone ?? 'UTC' } });
+    createMutation.mutate({ data: { currency, currencyDigits, timeZone: timeZone ?? 'UTC' } });
   }
 
   return (
@@ -55,7 +56,7 @@ export function PairingScreen({ navigation }: RootScreenProps<'Pairing'>): React
         description={t('start.description')}
       />
       <View style={styles.mascot}>
-        <Mascot paired={false} size={windowHeight < 700 ? 110 : 190} />
+        <Mascot size={isShortWindow ? 110 : 190} />
       </View>
       <Section label={t('start.createSection')}>
         <RowGroup>
@@ -65,8 +66,14 @@ export function PairingScreen({ navigation }: RootScreenProps<'Pairing'>): React
             onPress={() => setIsCurrencySheetOpen(true)}
           />
         </RowGroup>
-        {creation.isError && <Banner tone="error" message={getErrorMessage(creation.error)} />}
-        <Button label={t('start.create')} loading={creation.isPending} onPress={createHousehold} />
+        {createMutation.isError && (
+          <Banner tone="error" message={getErrorMessage(createMutation.error)} />
+        )}
+        <Button
+          label={t('start.create')}
+          loading={createMutation.isPending}
+          onPress={createHousehold}
+        />
       </Section>
       <Section label={t('start.joinSection')}>
         <Button

@@ -138,6 +138,15 @@ describe('joining', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  it('leads to Home when only the response was lost', async () => {
+    const { api } = await renderApp({ api: createLoneApi(), userId: KEN_ID, route: 'Join' });
+    api.loseResponse('POST /households/join');
+
+    await submitCode(INVITE_CODE);
+
+    expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  });
+
   it('takes the code from a link', async () => {
     await renderApp({
       api: createLoneApi(),

@@ -20,12 +20,12 @@ import { StartDayGrid } from './StartDayGrid';
 export function ScheduleScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { periodType, periodStartDay, periodDays } = useHousehold();
-  const save = useSaveSettings();
+  const saveMutation = useSaveSettings();
   const schema = createScheduleSchema(t('schedule.lengthInvalid', periodDaysRange));
   const { control, submit, discardSheet } = useEditForm({
     schema,
-    defaultValues: { periodType, periodStartDay, periodDays: String(periodDays) },
-    onSubmit: (data) => save.mutateAsync({ data }),
+    values: { periodType, periodStartDay, periodDays: String(periodDays) },
+    onSubmit: (data) => saveMutation.mutateAsync({ data }),
   });
   const { field: typeField } = useController({ control, name: 'periodType' });
   const { field: startDayField } = useController({ control, name: 'periodStartDay' });

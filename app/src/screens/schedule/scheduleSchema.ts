@@ -5,7 +5,7 @@ import {
   updateSettingsBodyPeriodDaysMax,
   updateSettingsBodyPeriodDaysMin,
 } from '@/api/generated/api.zod';
-import { normalizeNumberText } from '@/lib/characters';
+import { createIntegerSchema } from '@/lib/integerSchema';
 
 export const periodDaysRange = {
   min: updateSettingsBodyPeriodDaysMin,
@@ -24,16 +24,7 @@ export interface ScheduleValues {
 export function createScheduleSchema(
   invalidDaysMessage: string,
 ): z.ZodType<Schedule, ScheduleValues> {
-  const periodDays = z
-    .string()
-    .overwrite(normalizeNumberText)
-    .regex(/^\d+$/, invalidDaysMessage)
-    .transform(Number)
-    .refine(
-      (days) => days >= periodDaysRange.min && days <= periodDaysRange.max,
-      invalidDaysMessage,
-    );
-
+  const periodDays = createIntegerSchema(periodDaysRange, invalidDaysMessage);
   const schedule = z.discriminatedUnion('periodType', [
     z.object({ periodType: z.literal('monthly'), periodStartDay: z.number() }),
     z.object({ periodType: z.literal('days'), periodDays }),

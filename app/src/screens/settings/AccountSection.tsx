@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useAccount';
 
 import { SignOutRow } from './SignOutRow';
 
-/** The credentials, and the three ways out. */
+/** The credentials, and signing out, leaving and deleting the account. */
 export function AccountSection(): ReactNode {
   const { t } = useTranslation(['account', 'settings']);
   const { navigate } = useNavigation();

@@ -21,14 +21,14 @@ export function ConfirmSettingSheet({
   ...props
 }: ConfirmSettingSheetProps): ReactNode {
   const getErrorMessage = useErrorMessage();
-  const save = useSaveSettings();
+  const saveMutation = useSaveSettings();
   return (
     <ConfirmSheet
-      loading={save.isPending}
-      error={save.isError ? getErrorMessage(save.error) : undefined}
-      onConfirm={() => save.mutate({ data: settings }, { onSuccess: onClose })}
+      loading={saveMutation.isPending}
+      error={saveMutation.isError ? getErrorMessage(saveMutation.error) : undefined}
+      onConfirm={() => saveMutation.mutate({ data: settings }, { onSuccess: onClose })}
       onCancel={() => {
-        save.reset();
+        saveMutation.reset();
         onClose();
       }}
       {...props}

@@ -13,12 +13,12 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'auth', 'common']);
   const user = useUser();
-  const save = useSaveSettings();
+  const saveMutation = useSaveSettings();
   const { displayName } = useFieldSchemas();
   const { control, submit, discardSheet } = useEditForm({
     schema: z.object({ displayName }),
     defaultValues: { displayName: user.displayName },
-    onSubmit: (data) => save.mutateAsync({ data }),
+    onSubmit: (data) => saveMutation.mutateAsync({ data }),
   });
 
   return (

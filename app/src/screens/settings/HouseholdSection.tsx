@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { enUS } from 'date-fns/locale/en-US';
-import { ja } from 'date-fns/locale/ja';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,32 +10,23 @@ import { useActiveInvite } from '@/hooks/useActiveInvite';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useEssentialCosts } from '@/hooks/useEssentialCosts';
 import { useMembers } from '@/hooks/useMembers';
-import { useLocale } from '@/i18n';
+import { useSettingFormat } from '@/hooks/useSettingFormat';
 
 import { CurrencyRow } from './CurrencyRow';
 import { SettingSwitch } from './SettingSwitch';
 import { TimeZoneRow } from './TimeZoneRow';
 
-/** For ordinals, which Hermes's `Intl` cannot form. */
-const dateLocales = { en: enUS, ja };
-
 /** The settings that both partners share. */
 export function HouseholdSection(): ReactNode {
-  const { t } = useTranslation('settings');
-  const { language } = useLocale();
+  const { t } = useTranslation(['settings', 'activity']);
+  const { formatSchedule } = useSettingFormat();
   const { navigate } = useNavigation();
   const { formatShortAmount } = useAmountFormat();
-  const { splitEnabled, periodType, periodStartDay, periodDays } = useHousehold();
+  const household = useHousehold();
+  const { splitEnabled } = household;
   const { partner } = useMembers();
   const costs = useEssentialCosts();
   const invite = useActiveInvite();
-
-  const scheduleSummary =
-    periodType === 'monthly'
-      ? t('schedule.monthlySummary', {
-          day: dateLocales[language].localize.ordinalNumber(periodStartDay, { unit: 'date' }),
-        })
-      : t('schedule.daysSummary', { days: periodDays });
 
   return (
     <Section label={t('sections.household')}>
@@ -60,7 +49,7 @@ export function HouseholdSection(): ReactNode {
         />
         <Row
           label={t('schedule.label')}
-          value={scheduleSummary}
+          value={formatSchedule(household)}
           onPress={() => navigate('Schedule')}
         />
         <Row
@@ -69,7 +58,7 @@ export function HouseholdSection(): ReactNode {
           onPress={() => navigate('EssentialCosts')}
         />
         <Row label={t('history')} onPress={() => navigate('History')} />
-        <Row label={t('activity')} onPress={() => navigate('Activity')} />
+        <Row label={t('activity:label')} onPress={() => navigate('Activity')} />
         <CurrencyRow />
         <TimeZoneRow />
       </RowGroup>

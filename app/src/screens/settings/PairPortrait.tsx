@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Headline } from '@/components/Headline';
 import { Text } from '@/components/Text';
-import { useHousehold } from '@/hooks/useAccount';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useMembers } from '@/hooks/useMembers';
 import { getCalendarDate } from '@/lib/dates';
@@ -20,11 +19,7 @@ export function PairPortrait(): ReactNode {
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const { formatDate } = useDateFormat();
-  const household = useHousehold();
-  const { self, partner } = useMembers();
-  const pairedAt = new Date(
-    Math.max(...household.members.map(({ joinedAt }) => Date.parse(joinedAt))),
-  );
+  const { self, partner, pairedAt } = useMembers();
 
   return (
     <View style={styles.portrait}>

@@ -19,20 +19,20 @@ export function PhotoButton({ size }: { size: number }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const { self } = useMembers();
-  const photo = useProfilePhoto();
+  const photoMutation = useProfilePhoto();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function runAction(action: 'choose' | 'remove'): void {
     setIsSheetOpen(false);
-    photo.mutate(action);
+    photoMutation.mutate(action);
   }
 
   return (
     <>
       <Touchable
         aria-label={t(self.photoSource ? 'photo.change' : 'photo.add')}
-        aria-busy={photo.isPending}
-        disabled={photo.isPending}
+        aria-busy={photoMutation.isPending}
+        disabled={photoMutation.isPending}
         onPress={() => (self.photoSource ? setIsSheetOpen(true) : runAction('choose'))}
       >
         <Avatar
@@ -42,7 +42,7 @@ export function PhotoButton({ size }: { size: number }): ReactNode {
           size={size}
         />
         <View aria-hidden style={styles.badge}>
-          {photo.isPending ? (
+          {photoMutation.isPending ? (
             <ActivityIndicator color={colors.text} />
           ) : (
             <Icon icon={Camera} size={14} />

@@ -1,23 +1,19 @@
 import { useCalendars } from 'expo-localization';
-import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/OptionSheet';
 import { Row } from '@/components/Row';
 import { useHousehold } from '@/hooks/useAccount';
-import { getTimeZoneCity, listTimeZones } from '@/lib/timeZones';
+import { useSettingFormat } from '@/hooks/useSettingFormat';
+import { listTimeZones } from '@/lib/timeZones';
 
 import { ConfirmSettingSheet } from './ConfirmSettingSheet';
-
-function translateCity(timeZone: string, t: TFunction<'settings'>): string {
-  const city = getTimeZoneCity(timeZone);
-  return t(`timeZone.cities.${city}`, { defaultValue: city });
-}
 
 /** Changes the zone in which the household's days and periods end. */
 export function TimeZoneRow(): ReactNode {
   const { t } = useTranslation('settings');
+  const { formatTimeZone } = useSettingFormat();
   const { timeZone } = useHousehold();
   const deviceTimeZone = useCalendars()[0].timeZone ?? timeZone;
   const [openSheet, setOpenSheet] = useState<'picker' | 'confirmation'>();
@@ -27,24 +23,23 @@ export function TimeZoneRow(): ReactNode {
     () =>
       listTimeZones([timeZone, deviceTimeZone]).map(({ name, description, keywords }) => ({
         value: name,
-        label: translateCity(name, t),
+        label: formatTimeZone(name),
         description:
           name === deviceTimeZone ? `${description} · ${t('timeZone.device')}` : description,
         keywords,
       })),
-    [timeZone, deviceTimeZone, t],
+    [timeZone, deviceTimeZone, formatTimeZone, t],
   );
 
   return (
     <>
       <Row
         label={t('timeZone.label')}
-        value={translateCity(timeZone, t)}
+        value={formatTimeZone(timeZone)}
         onPress={() => setOpenSheet('picker')}
       />
       <OptionSheet
         visible={openSheet === 'picker'}
-        searchable
         title={t('timeZone.title')}
         options={options}
         value={timeZone}
@@ -57,7 +52,7 @@ export function TimeZoneRow(): ReactNode {
       <ConfirmSettingSheet
         visible={openSheet === 'confirmation'}
         settings={{ timeZone: pickedTimeZone }}
-        title={t('timeZone.confirmTitle', { city: translateCity(pickedTimeZone, t) })}
+        title={t('timeZone.confirmTitle', { city: formatTimeZone(pickedTimeZone) })}
         message={t('timeZone.confirmMessage')}
         confirmLabel={t('timeZone.confirm')}
         onClose={() => setOpenSheet(undefined)}

@@ -30,7 +30,7 @@ const blankItem: DraftItem = { label: '', amount: '', paidBy: null };
 
 /** The household budget: one amount, or the sum of items once there are any. */
 export function BudgetFields({ parties, draft, validation, onEdit }: BudgetFieldsProps): ReactNode {
-  const { t } = useTranslation('settle');
+  const { t } = useTranslation(['settle', 'forms']);
   const { formatAmount } = useAmountFormat();
   // The index outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [editor, setEditor] = useState({ isOpen: false, itemIndex: 0 });
@@ -65,6 +65,7 @@ export function BudgetFields({ parties, draft, validation, onEdit }: BudgetField
         <AmountField
           label={t('fields.total')}
           labelAccessory={<TextLink label={t('items.start')} onPress={() => openEditor(0)} />}
+          placeholder={t('placeholders.total')}
           value={draft.total}
           error={total.error}
           onChangeText={(text) => onEdit({ total: text })}
@@ -91,11 +92,13 @@ export function BudgetFields({ parties, draft, validation, onEdit }: BudgetField
               );
             })}
             <Row
-              label={t('items.add')}
+              label={t('forms:items.add')}
               labelColor="primary"
               strong
               description={
-                items.length >= maxItemCount ? t('items.limit', { max: maxItemCount }) : undefined
+                items.length >= maxItemCount
+                  ? t('forms:items.limit', { max: maxItemCount })
+                  : undefined
               }
               disabled={items.length >= maxItemCount}
               leading={<Icon icon={Plus} color="primary" />}

@@ -26,7 +26,7 @@ interface BudgetItemSheetProps {
   onClose: () => void;
 }
 
-const JOINT = 'joint';
+const jointPayer = 'joint';
 
 /** Edits one budget item in the draft itself, so closing the sheet in any way loses nothing. */
 export function BudgetItemSheet({
@@ -75,11 +75,11 @@ export function BudgetItemSheet({
         <SegmentedControl
           label={t('items.payer')}
           options={[
-            { value: JOINT, label: t('items.joint') },
+            { value: jointPayer, label: t('items.joint') },
             ...parties.map(({ userId, label }) => ({ value: String(userId), label })),
           ]}
-          value={item.paidBy ?? JOINT}
-          onChange={(payer) => onChange({ paidBy: payer === JOINT ? null : payer })}
+          value={item.paidBy ?? jointPayer}
+          onChange={(payer) => onChange({ paidBy: payer === jointPayer ? null : payer })}
         />
         <Text variant="caption">{t('items.payerHint')}</Text>
       </Section>

@@ -34,8 +34,8 @@ export function ConfirmSettlement({
   const { formatDate } = useDateFormat();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const confirmation = useConfirmSettlement(period.id);
-  const [isAskingEarly, setIsAskingEarly] = useState(false);
+  const confirmMutation = useConfirmSettlement(period.id);
+  const [isConfirmingEarly, setIsConfirmingEarly] = useState(false);
 
   function getDisabledReason(): string | undefined {
     if (isBeforeStart(period)) return t('blocked.notStarted', { date: formatDate(period.start) });
@@ -43,13 +43,13 @@ export function ConfirmSettlement({
   }
 
   function submitSettlement(): void {
-    setIsAskingEarly(false);
+    setIsConfirmingEarly(false);
     if (!request) return;
     Keyboard.dismiss();
     onSubmit();
     // A live event can unmount this form before the reply arrives, which would cancel a callback
-    // of `mutate`. A failure is shown through `confirmation.error`.
-    confirmation.mutateAsync(request).then(
+    // of `mutate`. A failure is shown through `confirmMutation.error`.
+    confirmMutation.mutateAsync(request).then(
       ({ id }) => {
         void notificationAsync(NotificationFeedbackType.Success);
         onSettled(id);
@@ -61,7 +61,9 @@ export function ConfirmSettlement({
   const disabledReason = getDisabledReason();
   return (
     <>
-      {confirmation.error && <Banner tone="error" message={getErrorMessage(confirmation.error)} />}
+      {confirmMutation.error && (
+        <Banner tone="error" message={getErrorMessage(confirmMutation.error)} />
+      )}
       {disabledReason && (
         <Text variant="caption" align="center">
           {disabledReason}
@@ -71,11 +73,11 @@ export function ConfirmSettlement({
         label={t('confirm')}
         accessibilityHint={disabledReason}
         disabled={disabledReason !== undefined}
-        loading={confirmation.isPending}
-        onPress={period.hasEnded ? submitSettlement : () => setIsAskingEarly(true)}
+        loading={confirmMutation.isPending}
+        onPress={period.hasEnded ? submitSettlement : () => setIsConfirmingEarly(true)}
       />
       <ConfirmSheet
-        visible={isAskingEarly}
+        visible={isConfirmingEarly}
         title={t('early.title')}
         message={
           period.daysLeft === 0
@@ -85,7 +87,7 @@ export function ConfirmSettlement({
         confirmLabel={t('early.confirm')}
         cancelLabel={t('early.cancel')}
         onConfirm={submitSettlement}
-        onCancel={() => setIsAskingEarly(false)}
+        onCancel={() => setIsConfirmingEarly(false)}
       />
     </>
   );

@@ -32,7 +32,7 @@ interface StepProps {
 }
 
 /** The sample value of cooking. */
-const EXAMPLE_CHORE_VALUE: Amount = 300;
+const exampleChoreValue: Amount = 300;
 
 function Step({ icon, title, text }: StepProps): ReactNode {
   return (
@@ -50,7 +50,7 @@ function Step({ icon, title, text }: StepProps): ReactNode {
   );
 }
 
-/** The share formula in everyday words, with the couple's own figures. */
+/** The share formula in plain language, with the couple's own figures. */
 export function ExplanationSheet({
   visible,
   parties: [self, partner],
@@ -61,16 +61,20 @@ export function ExplanationSheet({
   const { formatShortAmount } = useAmountFormat();
   const { name } = partner;
 
-  function describeAdjustment(step: 'costs' | 'chores', own: Amount, partners: Amount): string {
+  function describeAdjustment(
+    step: 'costs' | 'chores',
+    ownAmount: Amount,
+    partnerAmount: Amount,
+  ): string {
     const values = {
       name,
-      own: formatShortAmount(own),
-      partners: formatShortAmount(partners),
-      difference: formatShortAmount(Math.abs(own - partners)),
-      adjustment: formatShortAmount(calculateAdjustment(Math.abs(own - partners))),
+      ownAmount: formatShortAmount(ownAmount),
+      partnerAmount: formatShortAmount(partnerAmount),
+      difference: formatShortAmount(Math.abs(ownAmount - partnerAmount)),
+      adjustment: formatShortAmount(calculateAdjustment(Math.abs(ownAmount - partnerAmount))),
     };
-    const higherRole = own > partners ? 'self' : 'partner';
-    return t(`explanation.${step}.${own === partners ? 'equal' : higherRole}`, values);
+    const higherRole = ownAmount > partnerAmount ? 'self' : 'partner';
+    return t(`explanation.${step}.${ownAmount === partnerAmount ? 'equal' : higherRole}`, values);
   }
 
   const incomeText = t('explanation.income.text', {
@@ -78,8 +82,8 @@ export function ExplanationSheet({
     ownPercentage: self.incomePercentage,
     partnerPercentage: partner.incomePercentage,
     total: formatShortAmount(self.breakdown.base + partner.breakdown.base),
-    own: formatShortAmount(self.breakdown.base),
-    partners: formatShortAmount(partner.breakdown.base),
+    ownAmount: formatShortAmount(self.breakdown.base),
+    partnerAmount: formatShortAmount(partner.breakdown.base),
   });
 
   return (
@@ -111,8 +115,8 @@ export function ExplanationSheet({
         title={t('explanation.half.title')}
         description={t('explanation.half.text', {
           name,
-          value: formatShortAmount(EXAMPLE_CHORE_VALUE),
-          half: formatShortAmount(calculateAdjustment(EXAMPLE_CHORE_VALUE)),
+          value: formatShortAmount(exampleChoreValue),
+          half: formatShortAmount(calculateAdjustment(exampleChoreValue)),
         })}
       />
     </Sheet>

@@ -20,10 +20,10 @@ interface PartyFieldsProps {
 }
 
 /** Of the monospaced label font. Kana, kanji and emoji take about two glyphs. */
-const LABEL_GLYPH_WIDTH = 7.8;
+const labelGlyphWidth = 7.8;
 
 function estimateLabelWidth(label: string): number {
-  return label.replace(/[^ -\u024f]/g, '__').length * LABEL_GLYPH_WIDTH;
+  return label.replace(/[^ -\u024f]/g, '__').length * labelGlyphWidth;
 }
 
 /** One amount field for each partner: side by side, unless a long name would wrap its label. */
@@ -45,6 +45,7 @@ export function PartyFields({
     <AmountField
       key={fieldName}
       label={label}
+      placeholder={t(`placeholders.${fieldPrefix}`)}
       value={draft[fieldName]}
       error={validation.fields[fieldName].error}
       onChangeText={(text) => onEdit({ [fieldName]: text })}

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryState } from '@/components/QueryState';
 import { useToast } from '@/components/Toast';
 import { useDateFormat } from '@/hooks/useDateFormat';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useSetSkipped } from '@/hooks/useSettlements';
 
 import { SettleForm } from './SettleForm';
@@ -27,26 +27,22 @@ export function PeriodContent({ period, onSelect }: PeriodContentProps): ReactNo
   const navigation = useNavigation();
   const { formatPeriod } = useDateFormat();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const previewQuery = useGetSettlementPreview(period.id);
-  const skipping = useSetSkipped(period.id);
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error) });
-  }
+  const skipMutation = useSetSkipped(period.id);
 
   function unskipPeriod(): void {
-    skipping.mutateAsync(false).then(() => onSelect(period.id), showError);
+    skipMutation.mutateAsync(false).then(() => onSelect(period.id), showErrorToast);
   }
 
   function skipPeriod(): void {
-    skipping.mutateAsync(true).then(() => {
+    skipMutation.mutateAsync(true).then(() => {
       onSelect(undefined);
       showToast({
         message: t('skip.done', { period: formatPeriod(period) }),
         action: { label: t('common:undo'), onPress: unskipPeriod },
       });
-    }, showError);
+    }, showErrorToast);
   }
 
   function openResult(settlementId: string): void {
@@ -73,7 +69,7 @@ export function PeriodContent({ period, onSelect }: PeriodContentProps): ReactNo
         // Typed figures belong to one pair, and a correction starts from the stored ones.
         key={[user1Id, user2Id, reopenedSettlementId].join()}
         preview={preview}
-        // The screen must not move on under someone's fingers when the partner confirms first.
+        // Pins the period, so that the screen keeps it when the partner confirms first.
         onEdit={() => onSelect(period.id)}
         onSettled={openResult}
         secondaryAction={
@@ -83,7 +79,7 @@ export function PeriodContent({ period, onSelect }: PeriodContentProps): ReactNo
               label={t('skip.action')}
               variant="text"
               size="compact"
-              loading={skipping.isPending}
+              loading={skipMutation.isPending}
               onPress={skipPeriod}
             />
           )
@@ -97,7 +93,7 @@ export function PeriodContent({ period, onSelect }: PeriodContentProps): ReactNo
       <EmptyState
         message={t('skip.message')}
         description={t('skip.description')}
-        action={{ label: t('skip.undo'), loading: skipping.isPending, onPress: unskipPeriod }}
+        action={{ label: t('skip.undo'), loading: skipMutation.isPending, onPress: unskipPeriod }}
       />
     );
   }

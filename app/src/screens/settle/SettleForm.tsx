@@ -42,7 +42,7 @@ export function SettleForm({
   const { draft, editDraft, removeStoredEdits } = useSettleDraft(preview);
   const validation = useDraftValidation(draft, preview);
   const parties = useParties({ ...preview, ...(validation.request ?? neutralFigures) });
-  const [isExplaining, setIsExplaining] = useState(false);
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
 
   const isIncomplete = validation.request === null;
   const isCorrection = preview.reopenedSettlementId !== null;
@@ -84,15 +84,15 @@ export function SettleForm({
           label={t('explanation.action')}
           variant="text"
           size="compact"
-          onPress={() => setIsExplaining(true)}
+          onPress={() => setIsExplanationOpen(true)}
         />
         {secondaryAction}
       </View>
       <ExplanationSheet
-        visible={isExplaining}
+        visible={isExplanationOpen}
         parties={parties}
         isIncomplete={isIncomplete}
-        onClose={() => setIsExplaining(false)}
+        onClose={() => setIsExplanationOpen(false)}
       />
     </>
   );

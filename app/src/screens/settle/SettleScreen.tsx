@@ -73,7 +73,6 @@ export function SettleScreen({ navigation, route }: TabScreenProps<'Settle'>): R
         </QueryState>
       ) : (
         <EmptyState
-          paired={false}
           message={t('lone.message')}
           description={t('lone.description')}
           action={{ label: t('lone.action'), onPress: () => navigation.navigate('Invite') }}

@@ -7,7 +7,7 @@ import { Banner } from '@/components/Banner';
 import { useAgreements } from '@/hooks/useAgreements';
 import { useMembers } from '@/hooks/useMembers';
 
-const MAX_NAMED_COUNT = 3;
+const maxNamedCount = 3;
 
 /** Names the changes that still wait for agreement. They count anyway, so nothing is blocked. */
 export function UnagreedBanner(): ReactNode {
@@ -23,11 +23,8 @@ export function UnagreedBanner(): ReactNode {
     return choreName ?? t(`unagreed.costs.${isSelf ? 'self' : 'partner'}`, { name });
   }
 
-  const subjects = agreements
-    .slice(0, MAX_NAMED_COUNT)
-    .map(getSubject)
-    .join(t('unagreed.separator'));
-  const otherCount = agreements.length - MAX_NAMED_COUNT;
+  const subjects = agreements.slice(0, maxNamedCount).map(getSubject).join(t('unagreed.separator'));
+  const otherCount = agreements.length - maxNamedCount;
   const reviewAction = {
     label: t('unagreed.review'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Chores' }),

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/forms';
 import {
   buildPeriod,
   buildSettlement,
@@ -11,7 +12,6 @@ import {
   buildDecemberEntry,
   createDueApi,
   fillFigures,
-  pressButton,
   renderSettle,
   SETTLE_ROUTE,
 } from '@/testing/settleHelpers';
@@ -30,7 +30,7 @@ function settleAsPartner({ state }) {
 it('sends the figures on screen and shows the result', async () => {
   const app = await renderFilledSettle();
 
-  await pressButton(app, 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('December is even.')).toBeVisible();
   expect(app.api.getRequests(SETTLE_ROUTE).map(({ body }) => body)).toEqual([
@@ -48,10 +48,10 @@ it('sends the figures on screen and shows the result', async () => {
 });
 
 it('moves on to the next period after the result', async () => {
-  const app = await renderFilledSettle();
-  await pressButton(app, 'Confirm');
+  await renderFilledSettle();
+  await pressButton('Confirm');
 
-  await pressButton(app, 'Done');
+  await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: 'Settle · Jan 1 – 31' })).toBeVisible();
 });
@@ -60,7 +60,7 @@ it('shows the new figures for another look when they were stale', async () => {
   const app = await renderFilledSettle();
   app.api.state.entries.push(buildDecemberEntry(KEN_ID, 300));
 
-  await pressButton(app, 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText(/The figures have just changed/)).toBeVisible();
   expect(screen.getByLabelText('You pay ¥118,150')).toBeVisible();
@@ -70,7 +70,7 @@ it('keeps the figures and says so when the request times out', async () => {
   const app = await renderFilledSettle();
   app.api.timeOut(SETTLE_ROUTE);
 
-  await pressButton(app, 'Confirm');
+  await pressButton('Confirm');
 
   expect(await screen.findByText('That took too long. Please try again.')).toBeVisible();
   expect(screen.getByLabelText('You pay ¥118,000')).toBeVisible();
@@ -80,8 +80,8 @@ it('sends one request for a double tap', async () => {
   const app = await renderFilledSettle();
   app.api.stall(SETTLE_ROUTE);
 
-  await pressButton(app, 'Confirm');
-  await pressButton(app, 'Confirm');
+  await pressButton('Confirm');
+  await pressButton('Confirm');
 
   expect(app.api.getRequests(SETTLE_ROUTE)).toHaveLength(1);
 });
@@ -100,32 +100,32 @@ describe('with a chore still in the outbox', () => {
     const api = createMemoryApi();
     const restoreEntries = api.fail('POST /entries');
     const app = await renderApp({ api });
-    await pressButton(app, 'Log Cooking');
+    await pressButton('Log Cooking');
     await app.navigate('Settle');
     await screen.findByRole('button', { name: 'Confirm' });
     fillFigures();
-    return { app, restoreEntries };
+    return { api, restoreEntries };
   }
 
   it('sends the chore first, and shows the figures that include it', async () => {
-    const { app, restoreEntries } = await queueChoreAndOpenSettle();
-    await pressButton(app, 'Confirm');
+    const { restoreEntries } = await queueChoreAndOpenSettle();
+    await pressButton('Confirm');
     restoreEntries();
 
-    await pressButton(app, 'Settle now');
+    await pressButton('Settle now');
 
     expect(await screen.findByText(/The figures have just changed/)).toBeVisible();
     expect(screen.getByLabelText('You pay ¥119,850')).toBeVisible();
   });
 
   it('does not settle while the chore cannot be sent', async () => {
-    const { app } = await queueChoreAndOpenSettle();
-    await pressButton(app, 'Confirm');
+    const { api } = await queueChoreAndOpenSettle();
+    await pressButton('Confirm');
 
-    await pressButton(app, 'Settle now');
+    await pressButton('Settle now');
 
     expect(await screen.findByText(/Something went wrong on our side/)).toBeVisible();
-    expect(app.api.getRequests(SETTLE_ROUTE)).toEqual([]);
+    expect(api.getRequests(SETTLE_ROUTE)).toEqual([]);
   });
 });
 
@@ -134,7 +134,7 @@ describe('when the partner confirms first', () => {
     const app = await renderFilledSettle();
     settleAsPartner(app.api);
 
-    await pressButton(app, 'Confirm');
+    await pressButton('Confirm');
 
     expect(
       await screen.findByText('Ken confirmed first, so their figures were used.'),
@@ -164,17 +164,17 @@ describe('before the period has ended', () => {
   ])('asks first, naming the %d days that remain', async (daysLeft, message) => {
     const app = await renderCurrentPeriod({ daysLeft });
 
-    await pressButton(app, 'Confirm');
+    await pressButton('Confirm');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(app.api.getRequests(SETTLE_ROUTE)).toEqual([]);
   });
 
   it('settles once the user agrees', async () => {
-    const app = await renderCurrentPeriod();
-    await pressButton(app, 'Confirm');
+    await renderCurrentPeriod();
+    await pressButton('Confirm');
 
-    await pressButton(app, 'Settle now');
+    await pressButton('Settle now');
 
     expect(await screen.findByText('January is even.')).toBeVisible();
   });

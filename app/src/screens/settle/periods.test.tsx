@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton, pressControl } from '@/testing/forms';
 import {
   buildPeriod,
   buildPreviousPeriod,
@@ -7,46 +8,46 @@ import {
   PREVIOUS_PERIOD_ID,
   renderApp,
 } from '@/testing/renderApp';
-import { createDueApi, fillFigures, pressButton, renderSettle } from '@/testing/settleHelpers';
+import { createDueApi, fillFigures, renderSettle } from '@/testing/settleHelpers';
 
-async function switchPeriod(app, name) {
-  await pressButton(app, /^Settle · /);
-  await app.user.press(screen.getByRole('radio', { name }));
+async function switchPeriod(name) {
+  await pressButton(/^Settle · /);
+  await pressControl('radio', name);
 }
 
 it('keeps what was typed for a period while another is shown', async () => {
-  const app = await renderSettle();
+  await renderSettle();
   fillFigures();
-  await switchPeriod(app, /Jan 1 – 31, 2026/);
+  await switchPeriod(/Jan 1 – 31, 2026/);
   expect(await screen.findByLabelText('Your take-home')).toHaveDisplayValue('');
 
-  await switchPeriod(app, /Dec 1 – 31, 2025/);
+  await switchPeriod(/Dec 1 – 31, 2025/);
 
   expect(await screen.findByLabelText('You pay ¥118,000')).toBeVisible();
 });
 
 it('does not offer a period that ended before the pair formed', async () => {
   const periods = [buildPeriod(), buildPreviousPeriod({ endedBeforePairing: true })];
-  const app = await renderSettle({ api: createDueApi({ periods }) });
+  await renderSettle({ api: createDueApi({ periods }) });
 
-  await pressButton(app, /^Settle · /);
+  await pressButton(/^Settle · /);
 
   expect(screen.getAllByRole('radio')).toHaveLength(1);
 });
 
 it('moves on to the next period after a skip', async () => {
-  const app = await renderSettle();
+  await renderSettle();
 
-  await pressButton(app, 'Skip this period');
+  await pressButton('Skip this period');
 
   expect(await screen.findByRole('button', { name: 'Settle · Jan 1 – 31' })).toBeVisible();
 });
 
 it('takes a skip back with Undo', async () => {
   const app = await renderSettle();
-  await pressButton(app, 'Skip this period');
+  await pressButton('Skip this period');
 
-  await pressButton(app, 'Undo');
+  await pressButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Settle · Dec 1 – 31' })).toBeVisible();
   expect(app.api.state.periods[1].state).toBe('open');
@@ -54,9 +55,9 @@ it('takes a skip back with Undo', async () => {
 
 it('opens the form of a skipped period on request', async () => {
   const api = createDueApi({ periods: [buildPeriod(), buildPreviousPeriod({ state: 'skipped' })] });
-  const app = await renderApp({ api, route: 'Settle', params: { periodId: PREVIOUS_PERIOD_ID } });
+  await renderApp({ api, route: 'Settle', params: { periodId: PREVIOUS_PERIOD_ID } });
 
-  await pressButton(app, 'Settle it after all');
+  await pressButton('Settle it after all');
 
   expect(await screen.findByRole('button', { name: 'Confirm' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/forms';
 import {
   buildAgreement,
   buildHousehold,
@@ -8,13 +9,7 @@ import {
   KEN_ID,
   renderApp,
 } from '@/testing/renderApp';
-import {
-  createDueApi,
-  fillField,
-  fillFigures,
-  pressButton,
-  renderSettle,
-} from '@/testing/settleHelpers';
+import { createDueApi, fillField, fillFigures, renderSettle } from '@/testing/settleHelpers';
 
 describe('the live preview', () => {
   it('shows both shares with their breakdown', async () => {
@@ -138,9 +133,9 @@ it('asks a lone member to invite their partner', async () => {
 it('loads the figures on Retry after a failure', async () => {
   const api = createDueApi();
   api.fail('GET /periods/:id/preview', { times: 1 });
-  const app = await renderApp({ api, route: 'Settle' });
+  await renderApp({ api, route: 'Settle' });
 
-  await pressButton(app, 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByLabelText('Your take-home')).toBeVisible();
 });
@@ -155,10 +150,10 @@ it('mentions what is not agreed without blocking Confirm', async () => {
 });
 
 it("explains the formula with the couple's own figures", async () => {
-  const app = await renderSettle();
+  await renderSettle();
   fillFigures();
 
-  await pressButton(app, 'How this works');
+  await pressButton('How this works');
 
   expect(screen.getByText(/the ¥200,000 budget starts as ¥120,000 for you/)).toBeOnTheScreen();
   expect(screen.getByText(/¥5,000 moves from your share to Ken's/)).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { BudgetItem, SettlementPreview, SettleRequest } from '@/api/generated/api.schemas';
 import {
@@ -7,6 +7,7 @@ import {
   settlePeriodBodyPay1Max as maxEssentialCost,
 } from '@/api/generated/api.zod';
 import { useAmountFormat, useAmountSchema, type AmountSchema } from '@/hooks/useAmountFormat';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { MAX_INPUT_AMOUNT, type Amount } from '@/lib/amounts';
 import type { DraftItem, SettleDraft } from '@/lib/settleDraft';
 
@@ -37,7 +38,7 @@ function readField<Value>(schema: z.ZodType<Value, string>, text: string): Field
   return { value: data, error: error?.issues[0]?.message };
 }
 
-/** A blank field shows zero as its placeholder, and counts as that. */
+/** A blank field counts as zero, such as the income of a partner who has none. */
 function readOptionalAmount(schema: AmountSchema, text: string): FieldResult<Amount> {
   return text.trim() === '' ? { value: 0 } : readField(schema, text);
 }
@@ -47,16 +48,15 @@ export function useDraftValidation(
   draft: SettleDraft,
   preview: SettlementPreview,
 ): DraftValidation {
-  const { t } = useTranslation(['settle', 'errors']);
+  const { t } = useTranslation(['settle', 'forms', 'errors']);
   const { formatShortAmount } = useAmountFormat();
   const amountSchema = useAmountSchema();
   const totalSchema = useAmountSchema({ min: 1 });
   const costSchema = useAmountSchema({ max: maxEssentialCost });
-  const labelSchema = z
-    .string()
-    .trim()
-    .min(1, t('items.nameRequired'))
-    .max(maxLabelLength, t('items.nameTooLong', { max: maxLabelLength }));
+  const labelSchema = useFieldSchemas().createLineSchema(
+    maxLabelLength,
+    t('forms:items.nameRequired'),
+  );
 
   function readItem({ label, amount }: DraftItem): ItemResult {
     return {
@@ -70,7 +70,10 @@ export function useDraftValidation(
       return draft.total.trim() === '' ? {} : readField(totalSchema, draft.total);
     const value = items.reduce((sum, { amount }) => sum + (amount.value ?? 0), 0);
     const max = formatShortAmount(MAX_INPUT_AMOUNT);
-    return { value, error: value > MAX_INPUT_AMOUNT ? t('items.sumTooLarge', { max }) : undefined };
+    return {
+      value,
+      error: value > MAX_INPUT_AMOUNT ? t('forms:items.sumTooLarge', { max }) : undefined,
+    };
   }
 
   const items = draft.items.map(readItem);

@@ -27,7 +27,7 @@ export function PaymentSection({ settlement, parties }: PaymentSectionProps): Re
   const { t } = useTranslation('history');
   const getErrorMessage = useErrorMessage();
   const lines = usePaymentLines(settlement, parties);
-  const marking = useSetPaid(settlement.id);
+  const paidMutation = useSetPaid(settlement.id);
 
   const [self, partner] = parties;
   const ownOutstanding = settlement[`outstanding${self.fieldSuffix}`];
@@ -53,13 +53,13 @@ export function PaymentSection({ settlement, parties }: PaymentSectionProps): Re
         {settlement.state === 'active' && ownOutstanding !== 0 && (
           <SwitchRow
             label={t(ownOutstanding > 0 ? 'payment.markPaid' : 'payment.markReceived')}
-            value={marking.isPending ? marking.variables : isPaid}
-            disabled={marking.isPending}
-            onValueChange={(paid) => marking.mutate(paid)}
+            value={paidMutation.isPending ? paidMutation.variables : isPaid}
+            disabled={paidMutation.isPending}
+            onValueChange={(paid) => paidMutation.mutate(paid)}
           />
         )}
       </RowGroup>
-      {marking.error && <Banner tone="error" message={getErrorMessage(marking.error)} />}
+      {paidMutation.error && <Banner tone="error" message={getErrorMessage(paidMutation.error)} />}
     </Section>
   );
 }

@@ -15,16 +15,16 @@ export function ReopenButton({ settlement }: { settlement: Settlement }): ReactN
   const name = useMembers().partner?.name;
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const request = useRequestReopen();
-  const [isAsking, setIsAsking] = useState(false);
+  const reopenMutation = useRequestReopen();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function closeSheet(): void {
-    setIsAsking(false);
-    request.reset();
+    setIsConfirming(false);
+    reopenMutation.reset();
   }
 
   function sendRequest(): void {
-    request.mutate(settlement.id, {
+    reopenMutation.mutate(settlement.id, {
       onSuccess: () => {
         closeSheet();
         showToast({ message: t('reopen.sent', { name }) });
@@ -35,15 +35,15 @@ export function ReopenButton({ settlement }: { settlement: Settlement }): ReactN
   return (
     <>
       {settlement.canRequestReopen && settlement.reopenRequestedBy === null && (
-        <Button label={t('reopen.ask')} variant="text" onPress={() => setIsAsking(true)} />
+        <Button label={t('reopen.ask')} variant="text" onPress={() => setIsConfirming(true)} />
       )}
       <ConfirmSheet
-        visible={isAsking}
+        visible={isConfirming}
         title={t('reopen.askTitle')}
         message={t('reopen.askMessage', { name })}
         confirmLabel={t('reopen.askConfirm')}
-        loading={request.isPending}
-        error={request.error ? getErrorMessage(request.error) : undefined}
+        loading={reopenMutation.isPending}
+        error={reopenMutation.error ? getErrorMessage(reopenMutation.error) : undefined}
         onConfirm={sendRequest}
         onCancel={closeSheet}
       />

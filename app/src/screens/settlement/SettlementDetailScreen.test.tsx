@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing/forms';
 import {
   buildId,
   buildPeriod,
@@ -9,7 +10,7 @@ import {
   MIA_ID,
   renderApp,
 } from '@/testing/renderApp';
-import { createDueApi, fillField, pressButton, SETTLE_ROUTE } from '@/testing/settleHelpers';
+import { createDueApi, fillField, SETTLE_ROUTE } from '@/testing/settleHelpers';
 
 const paidAt = '2026-01-03T09:00:00.000Z';
 
@@ -108,7 +109,7 @@ describe('what is left to pay', () => {
 it('shares plain text with names and without incomes', async () => {
   const app = await renderDetail({ ...transferFields, paidAt1: paidAt, paidAt2: paidAt });
 
-  await pressButton(app, 'Share');
+  await pressButton('Share');
 
   expect(app.services.shareSheet.shareText).toHaveBeenCalledWith(
     `Evenkeep · Dec 1 – 31, 2025
@@ -130,10 +131,10 @@ Ken sends Mia ¥32,000 (paid)`,
 
 describe('a correction', () => {
   it('waits for the partner after the user asks for it', async () => {
-    const app = await renderDetail();
-    await pressButton(app, 'Ask to reopen');
+    await renderDetail();
+    await pressButton('Ask to reopen');
 
-    await pressButton(app, 'Send the request');
+    await pressButton('Send the request');
 
     expect(await screen.findByText('Waiting for Ken')).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Reopen' })).toBeNull();
@@ -149,9 +150,9 @@ describe('a correction', () => {
     ['Withdraw', MIA_ID],
     ['Decline', KEN_ID],
   ])('is called off by %s', async (action, reopenRequestedBy) => {
-    const app = await renderDetail({ reopenRequestedBy });
+    await renderDetail({ reopenRequestedBy });
 
-    await pressButton(app, action);
+    await pressButton(action);
 
     expect(await screen.findByRole('button', { name: 'Ask to reopen' })).toBeVisible();
   });
@@ -160,18 +161,18 @@ describe('a correction', () => {
     const app = await renderDetail({ reopenRequestedBy: KEN_ID });
     app.api.state.settlements[0].reopenRequestedBy = null;
 
-    await pressButton(app, 'Reopen');
+    await pressButton('Reopen');
 
     expect(await screen.findByText(/has been withdrawn/)).toBeOnTheScreen();
   });
 
   it('opens Settle with the stored figures and editable essential costs', async () => {
     const app = await renderDetail({ reopenRequestedBy: KEN_ID });
-    await pressButton(app, 'Reopen');
+    await pressButton('Reopen');
     await screen.findByLabelText('Your essentials');
     fillField('Your essentials', '30000');
 
-    await pressButton(app, 'Confirm');
+    await pressButton('Confirm');
 
     expect(app.api.getRequests(SETTLE_ROUTE)[0].body).toMatchObject({
       in1: 300_000,

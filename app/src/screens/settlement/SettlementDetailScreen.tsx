@@ -60,7 +60,6 @@ export function SettlementDetailScreen({
     return (
       <Screen>
         <EmptyState
-          paired={false}
           message={t('missing.message')}
           action={{ label: t('missing.action'), onPress: () => navigation.popTo('History') }}
         />

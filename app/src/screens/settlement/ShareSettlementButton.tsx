@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Settlement } from '@/api/generated/api.schemas';
 import { Button } from '@/components/Button';
-import { useToast } from '@/components/Toast';
 import { useServices } from '@/context/ServicesContext';
 import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useBreakdownLines } from '@/hooks/useBreakdownLines';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useParties } from '@/hooks/useParties';
 
 import { usePaymentLines } from './usePaymentLines';
@@ -44,19 +44,17 @@ function useSettlementText(settlement: Settlement): string {
 }
 
 export function ShareSettlementButton({ settlement }: { settlement: Settlement }): ReactNode {
-  const { t } = useTranslation(['history', 'common']);
+  const { t } = useTranslation();
   const { shareSheet } = useServices();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const text = useSettlementText(settlement);
 
   return (
     <Button
-      label={t('common:share')}
+      label={t('share')}
       icon={Share}
       variant="outline"
-      onPress={() =>
-        shareSheet.shareText(text).catch(() => showToast({ message: t('shareFailed') }))
-      }
+      onPress={() => shareSheet.shareText(text).catch(showErrorToast)}
     />
   );
 }
