@@ -55,7 +55,7 @@ func (b badInputTest) buildValidRequest(route contractRoute) (path string, body 
 func assertRefusal(t *testing.T, response *apitest.Response, expectedField, label string) {
 	t.Helper()
 	var refusal struct{ Code, Field string }
-	assert.NoError(t, json.Unmarshal(response.Body, &refusal), label)
+	require.NoError(t, json.Unmarshal(response.Body, &refusal), label)
 	assert.Equal(t,
 		[]any{http.StatusBadRequest, string(api.ErrorCodeValidationFailed), expectedField},
 		[]any{response.Status, refusal.Code, refusal.Field}, label)
