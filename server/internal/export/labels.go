@@ -44,6 +44,6 @@ var labelsByLocale = map[api.Locale]labels{
 			api.SettlementStateReplaced: "修正前",
 		},
 		formerPartner: "以前のパートナー",
-		jointBudget:   "共通の財布",
+		jointBudget:   "共通の家計",
 	},
 }
