@@ -19,12 +19,10 @@ import { useAgreementDescriber } from './useAgreementDescriber';
 interface AgreementCardProps {
   /** The partner's changes. The card shows one at a time, and nothing when there is none. */
   agreements: Agreement[];
-  /** Replaces the default of "Change it", which opens the editor of the chore or the costs. */
-  onChange?: (agreement: Agreement) => void;
 }
 
 /** Shows a partner's change as old → new, with "Change it" and "Agree". */
-export function AgreementCard({ agreements, onChange }: AgreementCardProps): ReactNode {
+export function AgreementCard({ agreements }: AgreementCardProps): ReactNode {
   const { t } = useTranslation('agreements');
   const navigation = useNavigation();
   const showToast = useToast();
@@ -67,7 +65,7 @@ export function AgreementCard({ agreements, onChange }: AgreementCardProps): Rea
               variant="outline"
               size="compact"
               style={styles.button}
-              onPress={() => (onChange ?? openEditor)(agreement)}
+              onPress={() => openEditor(agreement)}
             />
             <Button
               label={t('agree')}

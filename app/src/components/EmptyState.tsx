@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
@@ -11,18 +12,14 @@ interface EmptyStateProps {
   message: string;
   description?: string;
   action?: ButtonProps;
-  paired?: boolean;
 }
 
-/** Under this window height, a full-size mascot would push the message out of view. */
-const minHeightForLargeMascot = 700;
-
 /** The mascot, one line and one action, centred in the space that is left. */
-export function EmptyState({ message, description, action, paired }: EmptyStateProps): ReactNode {
-  const isShortWindow = useWindowDimensions().height < minHeightForLargeMascot;
+export function EmptyState({ message, description, action }: EmptyStateProps): ReactNode {
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.container, isShortWindow && styles.compact]}>
-      <Mascot paired={paired} size={isShortWindow ? 104 : undefined} />
+      <Mascot size={isShortWindow ? 104 : undefined} />
       <View style={styles.text}>
         <Text variant="quote" align="center">
           {message}

@@ -11,7 +11,6 @@ interface MascotProps {
   /** The diameter of the halo, or without one the width of the mugs. */
   size?: number;
   halo?: boolean;
-  paired?: boolean;
 }
 
 /** False greys every mascot's second mug, until the partner joins. */

@@ -10,14 +10,10 @@ import { Sheet, type SheetProps } from './Sheet';
 
 export type { Option } from './OptionList';
 
-interface OptionSheetProps<Value>
-  extends
-    OptionListProps<Value>,
-    Pick<SheetProps, 'visible' | 'label' | 'title' | 'footer' | 'onClose'> {
-  /** Adds a search field and virtualises the list. A long list has it by default. */
-  searchable?: boolean;
-}
+type OptionSheetProps<Value> = OptionListProps<Value> &
+  Pick<SheetProps, 'visible' | 'label' | 'title' | 'footer' | 'onClose'>;
 
+/** A longer list gets a search field, and is virtualised. */
 const maxUnsearchedOptionCount = 15;
 
 /** A sheet for picking one of `options`. A pick calls `onClose`, then `onSelect`. */
@@ -25,12 +21,13 @@ export function OptionSheet<Value extends OptionValue>({
   options,
   value,
   onSelect,
-  searchable = options.length > maxUnsearchedOptionCount,
+
   ...props
 }: OptionSheetProps<Value>): ReactNode {
-  const List = searchable ? SearchableOptionList : OptionList;
+  const isSearchable = options.length > maxUnsearchedOptionCount;
+  const List = isSearchable ? SearchableOptionList : OptionList;
   return (
-    <Sheet scrollable={!searchable} {...props}>
+    <Sheet scrollable={!isSearchable} {...props}>
       <List
         options={options}
         value={value}

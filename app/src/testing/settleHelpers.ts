@@ -55,7 +55,3 @@ export function fillFigures({ own = '300000', partners = '200000', total = '2000
   fillField("Ken's take-home", partners);
   fillField('Household budget', total);
 }
-
-export async function pressButton({ user }: TestApp, name: string | RegExp): Promise<void> {
-  await user.press(await screen.findByRole('button', { name }));
-}
