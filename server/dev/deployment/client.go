@@ -74,8 +74,8 @@ func (c Client) Send(ctx context.Context, method, path string, body any) (conten
 	return content, nil
 }
 
-// SendOnce sends body as it is if it is a []byte, and otherwise as JSON.
-func (c Client) SendOnce(ctx context.Context, server *Instance, method, path string, body any) ([]byte, error) {
+// BuildRequest takes body as it is if it is a []byte, and otherwise encodes it as JSON.
+func (c Client) BuildRequest(ctx context.Context, server *Instance, method, path string, body any) (*http.Request, error) {
 	reader, err := encodeBody(body)
 	if err != nil {
 		return nil, err
@@ -85,6 +85,15 @@ func (c Client) SendOnce(ctx context.Context, server *Instance, method, path str
 		return nil, err
 	}
 	request.Header = c.buildHeader()
+	return request, nil
+}
+
+// SendOnce sends the request that BuildRequest returns, without a retry.
+func (c Client) SendOnce(ctx context.Context, server *Instance, method, path string, body any) ([]byte, error) {
+	request, err := c.BuildRequest(ctx, server, method, path, body)
+	if err != nil {
+		return nil, err
+	}
 	response, err := httpClient.Do(request)
 	if err != nil {
 		return nil, err

@@ -13,8 +13,10 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
 	"evenkeep/server/migrations"
@@ -34,7 +36,7 @@ func Open(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, er
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(maxConnectionCount)
 	pool.SetMaxIdleConns(maxConnectionCount)
 	pool.SetConnMaxLifetime(connectionLifetime)
@@ -48,10 +50,13 @@ func Open(ctx context.Context, url string, maxConnectionCount int) (*gorm.DB, er
 		TranslateError:         true,
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLimitClause},
 	})
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes scans timestamps as UTC, and binds a uuid.UUID as bytes without formatting it first.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -12,7 +12,6 @@ import (
 	"evenkeep/server/internal/database"
 	"evenkeep/server/internal/membership"
 	"evenkeep/server/internal/model"
-	"evenkeep/server/internal/paging"
 	"evenkeep/server/internal/period"
 )
 
@@ -51,11 +50,11 @@ func (s *Service) readHome(ctx context.Context, scope membership.Scope, included
 			return err
 		}
 
-		var latestRows, includedRows []entryRow
-		err = selectRows(tx, scope).Where("NOT deleted").Order("done_at DESC, entries.id DESC").
-			Clauses(paging.Limit(homeEntryCount)).Find(&latestRows).Error
+		latestRows, err := database.FindRows[entryRow](
+			selectRows(tx, scope).Where("NOT deleted").Order("done_at DESC, entries.id DESC").Limit(homeEntryCount))
+		var includedRows []entryRow
 		if err == nil && len(includedIDs) > 0 {
-			err = selectRows(tx, scope).Find(&includedRows, "entries.id = ANY (?::uuid[])", model.IDArray(includedIDs)).Error
+			includedRows, err = database.FindRows[entryRow](selectRows(tx, scope).Where("entries.id = ANY (?::uuid[])", model.IDArray(includedIDs)))
 		}
 		if err != nil {
 			return fmt.Errorf("list entries of household %s: %w", scope.Household.ID, err)

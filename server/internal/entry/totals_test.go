@@ -53,6 +53,9 @@ func TestTotalsEqualEntriesAfterRandomWritesAndAccountDeletion(t *testing.T) {
 		"SELECT period_id, user_id, chore_type_id, amount, quantity, entry_count FROM chore_totals": `
 			SELECT period_id, ` + userID + `, chore_type_id, sum(value_snapshot * quantity), sum(quantity), count(*)
 			FROM entries WHERE NOT deleted GROUP BY 1, 2, 3`,
+		"SELECT period_id, user_id, amount, entry_count FROM period_totals": `
+			SELECT period_id, ` + userID + `, sum(value_snapshot * quantity), count(*)
+			FROM entries WHERE NOT deleted GROUP BY 1, 2`,
 	} {
 		assert.ElementsMatch(t, listRowTexts(t, server, entriesQuery), listRowTexts(t, server, totalsQuery), totalsQuery)
 	}

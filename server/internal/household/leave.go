@@ -32,8 +32,8 @@ func (s *Service) PreviewLeave(ctx context.Context, scope membership.Scope) (api
 		               SELECT FROM settlements WHERE settlements.period_id = periods.id AND settlements.state <> 'replaced')
 		       ), 0)::bigint AS unsettled_earnings,
 		       coalesce(sum(entry_count), 0) AS entry_count
-		FROM daily_totals JOIN periods ON periods.id = period_id AND periods.household_id = daily_totals.household_id
-		WHERE daily_totals.household_id = ? AND user_id = ?`, scope.Household.ID, scope.Self.UserID).Scan(&preview).Error
+		FROM period_totals JOIN periods ON periods.id = period_id AND periods.household_id = period_totals.household_id
+		WHERE period_totals.household_id = ? AND user_id = ?`, scope.Household.ID, scope.Self.UserID).Scan(&preview).Error
 	if err != nil {
 		return api.LeavePreview{}, fmt.Errorf("sum entries of user %s: %w", scope.Self.UserID, err)
 	}

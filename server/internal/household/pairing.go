@@ -26,12 +26,14 @@ func startPairing(tx *gorm.DB, scope membership.Scope, now time.Time) error {
 	if _, err := period.EnsureCurrent(tx, scope.Household, now); err != nil {
 		return err
 	}
+	// Only the periods whose mark is wrong are rewritten.
 	err = tx.Exec(`
-		UPDATE periods SET ended_before_pairing = NOT EXISTS (
+		UPDATE periods SET ended_before_pairing = NOT ended_before_pairing
+		WHERE household_id = ? AND ended_before_pairing = EXISTS (
 			SELECT FROM pairings
 			WHERE pairings.household_id = periods.household_id AND user_id = ? AND partner_id = ?
-			  AND paired_at < ends_at AND (unpaired_at IS NULL OR unpaired_at > starts_at))
-		WHERE household_id = ?`, userID, partnerID, householdID).Error
+			  AND paired_at < ends_at AND (unpaired_at IS NULL OR unpaired_at > starts_at))`,
+		householdID, userID, partnerID).Error
 	if err != nil {
 		return fmt.Errorf("mark periods of household %s that ended before pairing: %w", householdID, err)
 	}

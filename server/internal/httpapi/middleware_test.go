@@ -64,6 +64,24 @@ func TestRequestPastItsTimeoutAnswersUnavailable(t *testing.T) {
 	client.Get("/readyz").RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
+func TestTransactionConflictAnswersUnavailable(t *testing.T) {
+	t.Parallel()
+	for _, condition := range []string{"deadlock_detected", "serialization_failure"} {
+		t.Run(condition, func(t *testing.T) {
+			t.Parallel()
+			server := apitest.NewServer(t)
+			mia := server.CreateLoneMember()
+			require.NoError(t, server.DB.Exec(`
+				CREATE FUNCTION raise_conflict() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE `+condition+`; END';
+				CREATE TRIGGER raise_conflict BEFORE DELETE ON households EXECUTE FUNCTION raise_conflict()`).Error)
+
+			response := mia.Post("/households/leave", nil)
+
+			response.RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+		})
+	}
+}
+
 func TestOnlyReadinessDependsOnDatabase(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
@@ -105,7 +123,7 @@ func TestStatementCountsDoNotDependOnRowCounts(t *testing.T) {
 	server := apitest.NewServer(t)
 	mia, _ := server.CreatePairedHousehold()
 	expectedCounts := map[string]int{
-		"POST /entries": 6, "/home": 4, "/entries": 2, "/chore-types": 3, "/periods": 3, "/activity": 2, "/agreements": 2, "/account": 7,
+		"POST /entries": 6, "/home": 4, "/entries": 2, "/chore-types": 3, "/periods": 3, "/activity": 2, "/agreements": 2, "/account": 6,
 	}
 
 	for index := range 3 {

@@ -37,7 +37,11 @@ func Lock(tx *gorm.DB, scope Scope) (Scope, error) {
 		return Scope{}, err
 	}
 	// A separate statement, because a join would see the members from before the wait.
-	return loadScope(tx, household, scope.Self.UserID)
+	members, err := ListMembers(tx, household.ID)
+	if err != nil {
+		return Scope{}, err
+	}
+	return NewScope(household, members, scope.Self.UserID)
 }
 
 // LockHousehold takes the row lock for work that no member requested, such as a reminder.

@@ -42,13 +42,22 @@ func NewScope(household model.Household, members []model.Membership, userID uuid
 
 // Load returns the scope of userID without a lock, or ErrHouseholdRequired.
 func Load(db *gorm.DB, userID uuid.UUID) (Scope, error) {
-	var household model.Household
-	err := db.Where("id = (SELECT household_id FROM memberships WHERE user_id = ? AND left_at IS NULL)", userID).
-		Find(&household).Error
+	var rows []struct {
+		Household model.Household  `gorm:"embedded"`
+		Member    model.Membership `gorm:"embedded"`
+	}
+	err := db.Raw(`
+		SELECT * FROM households JOIN memberships ON household_id = id AND left_at IS NULL
+		WHERE id = (SELECT household_id FROM memberships WHERE user_id = ? AND left_at IS NULL)`, userID).Find(&rows).Error
 	if err != nil {
 		return Scope{}, fmt.Errorf("load household of user %s: %w", userID, err)
 	}
-	return loadScope(db, household, userID)
+	var household model.Household
+	var members []model.Membership
+	for _, row := range rows {
+		household, members = row.Household, append(members, row.Member)
+	}
+	return NewScope(household, members, userID)
 }
 
 // Find is Load for a user who may have no household, in which case it returns nil.
@@ -58,14 +67,6 @@ func Find(db *gorm.DB, userID uuid.UUID) (*Scope, error) {
 		return nil, nil
 	}
 	return &scope, err
-}
-
-func loadScope(db *gorm.DB, household model.Household, userID uuid.UUID) (Scope, error) {
-	members, err := ListMembers(db, household.ID)
-	if err != nil {
-		return Scope{}, err
-	}
-	return NewScope(household, members, userID)
 }
 
 // ListMembers returns the household's current members.

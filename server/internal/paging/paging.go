@@ -51,7 +51,7 @@ func FindPage[Row any](query *gorm.DB, order Order[Row], request Request) ([]Row
 
 	var rows []Row
 	// One extra row tells whether a next page exists.
-	err := query.Order(order.TimeColumn + " DESC, " + order.IDColumn + " DESC").Clauses(Limit(limit + 1)).Find(&rows).Error
+	err := query.Order(order.TimeColumn + " DESC, " + order.IDColumn + " DESC").Limit(limit + 1).Find(&rows).Error
 	if err != nil {
 		return nil, nil, fmt.Errorf("load page by %s: %w", order.TimeColumn, err)
 	}

@@ -10,6 +10,7 @@ import (
 
 	"evenkeep/server/api"
 	"evenkeep/server/internal/apperror"
+	"evenkeep/server/internal/database"
 	"evenkeep/server/internal/membership"
 	"evenkeep/server/internal/model"
 )
@@ -75,13 +76,12 @@ func loadLatest(db *gorm.DB, householdID uuid.UUID) (model.Period, error) {
 // LoadLatestAndDue returns the last stored period and, if the pair has one to settle, the oldest
 // period that has ended and is still open.
 func LoadLatestAndDue(db *gorm.DB, scope membership.Scope, now time.Time) (latest model.Period, due *model.Period, err error) {
-	var rows []model.Period
-	err = db.Raw(`
+	rows, err := database.FindRows[model.Period](db.Raw(`
 		(SELECT * FROM periods WHERE household_id = ? ORDER BY starts_at DESC LIMIT 1)
 		UNION ALL
 		(SELECT * FROM periods WHERE household_id = ? AND state = 'open' AND NOT ended_before_pairing AND ends_at <= ?
 		 ORDER BY starts_at LIMIT 1)
-		ORDER BY starts_at DESC`, scope.Household.ID, scope.Household.ID, now).Find(&rows).Error
+		ORDER BY starts_at DESC`, scope.Household.ID, scope.Household.ID, now))
 	switch {
 	case err != nil:
 		return model.Period{}, nil, fmt.Errorf("load latest and due period of household %s: %w", scope.Household.ID, err)
@@ -133,7 +133,11 @@ func EndEarly(tx *gorm.DB, household model.Household, current model.Period, now 
 
 // Reschedule moves the end of current to fit schedule. tx must hold the household lock.
 func Reschedule(tx *gorm.DB, household model.Household, schedule model.Schedule, current model.Period, now time.Time) error {
-	return saveEnd(tx, buildRescheduled(household, schedule, current, now))
+	rescheduled := buildRescheduled(household, schedule, current, now)
+	if rescheduled == current {
+		return nil
+	}
+	return saveEnd(tx, rescheduled)
 }
 
 // PreviewSchedule returns the dates that Reschedule would give current and the period after it.

@@ -7,19 +7,15 @@ import (
 	"gorm.io/gorm"
 
 	"evenkeep/server/api"
+	"evenkeep/server/internal/database"
 	"evenkeep/server/internal/membership"
-	"evenkeep/server/internal/model"
 )
 
 // SumEarnings returns each current member's chore earnings in a period, by member index. A former
 // member's entries count toward nobody. Home, Graphs and Settle all take their figures from it.
 func SumEarnings(db *gorm.DB, scope membership.Scope, periodID uuid.UUID) ([]api.MemberAmount, error) {
-	var totals []api.MemberAmount
-	err := db.Model(&model.DailyTotal{}).
-		Select("user_id, sum(amount)::bigint AS amount").
-		Where("household_id = ? AND period_id = ?", scope.Household.ID, periodID).
-		Group("user_id").
-		Find(&totals).Error
+	totals, err := database.FindRows[api.MemberAmount](db.Raw(
+		"SELECT user_id, amount FROM period_totals WHERE household_id = ? AND period_id = ?", scope.Household.ID, periodID))
 	if err != nil {
 		return nil, fmt.Errorf("sum earnings of period %s: %w", periodID, err)
 	}

@@ -90,6 +90,9 @@ func mergeSchedule(schedule model.Schedule, periodType *api.PeriodType, startDay
 
 func saveHousehold(tx *gorm.DB, scope membership.Scope, updated model.Household, now time.Time) error {
 	stored := scope.Household
+	if updated == stored {
+		return nil
+	}
 	if updated.Currency != stored.Currency || updated.CurrencyDigits != stored.CurrencyDigits {
 		isLocked, err := household.IsCurrencyLocked(tx, stored.ID)
 		if err != nil {

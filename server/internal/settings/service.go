@@ -65,13 +65,17 @@ func (s *Service) PreviewSchedule(ctx context.Context, scope membership.Scope, p
 }
 
 func updateUser(tx *gorm.DB, userID uuid.UUID, request api.SettingsRequest) error {
-	user, err := membership.LockUser(tx, userID)
+	stored, err := membership.LockUser(tx, userID)
 	if err != nil {
 		return err
 	}
+	user := stored
 	assignIfSet(&user.DisplayName, request.DisplayName)
 	assignIfSet(&user.PushEnabled, request.PushEnabled)
 	assignIfSet(&user.Locale, request.Locale)
+	if user == stored {
+		return nil
+	}
 	if err := tx.Select("display_name", "push_enabled", "locale").Updates(&user).Error; err != nil {
 		return fmt.Errorf("update settings of user %s: %w", userID, err)
 	}
