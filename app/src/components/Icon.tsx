@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sizes, useTheme, type ColorName } from '@/theme';
@@ -11,11 +11,15 @@ export interface IconProps {
 }
 
 /** A decorative Lucide icon. The control or text beside it carries the accessible name. */
-export function Icon({ icon: Glyph, color = 'text', size = sizes.icon }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = sizes.icon,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={sizes.iconStroke} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
@@ -28,7 +28,7 @@ function Mug({ color, transform }: { color: string; transform: string }): ReactN
 }
 
 /** Two mugs in the members' colours. Decorative. */
-export function Mascot({ size = 168, halo = true }: MascotProps): ReactNode {
+export const Mascot = memo(function Mascot({ size = 168, halo = true }: MascotProps): ReactNode {
   const isPaired = useContext(IsPairedContext);
   const { colors } = useTheme();
   const width = halo ? size * 0.76 : size;
@@ -66,7 +66,7 @@ export function Mascot({ size = 168, halo = true }: MascotProps): ReactNode {
       {mugs}
     </LinearGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   halo: {

@@ -46,6 +46,14 @@ export function useLatestSettlement(): UseQueryResult<Settlement | undefined, Re
   );
 }
 
+/** The number of the user's settlements, without replaced ones. It shares the query above. */
+export function useSettlementCount(): UseQueryResult<number, RequestError> {
+  return useListSettlements<number, RequestError>(
+    { limit: 1 },
+    { query: { select: ({ totalCount }) => totalCount } },
+  );
+}
+
 /** Stores the returned settlement. It refetches after a refusal too, which means the screen was stale. */
 function useSettlementMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<Settlement>,

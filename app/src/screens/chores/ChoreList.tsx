@@ -87,6 +87,7 @@ export function ChoreList(props: ChoreListProps): ReactNode {
       ListFooterComponent={footer}
       refreshControl={refreshControl}
       initialNumToRender={15}
+      windowSize={5}
       activationDistance={5}
       dragHitSlop={dragArea}
       onDragBegin={handleDragBegin}

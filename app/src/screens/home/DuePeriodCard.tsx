@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Period } from '@/api/generated/api.schemas';
@@ -11,7 +11,11 @@ import { RowGroup } from '@/components/RowGroup';
 import { useDateFormat } from '@/hooks/useDateFormat';
 
 /** Leads to Settle for a period that has ended unsettled. */
-export function DuePeriodCard({ period }: { period: Period }): ReactNode {
+export const DuePeriodCard = memo(function DuePeriodCard({
+  period,
+}: {
+  period: Period;
+}): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { formatPeriod } = useDateFormat();
@@ -32,4 +36,4 @@ export function DuePeriodCard({ period }: { period: Period }): ReactNode {
       />
     </RowGroup>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { AgreementCard } from '@/components/AgreementCard';
 import { ReopenRequestCard } from '@/components/ReopenRequestCard';
@@ -9,7 +9,7 @@ import { useLatestSettlement } from '@/hooks/useSettlements';
 import { PushPrompt } from './PushPrompt';
 
 /** The prompt with the highest priority. Home shows only one at a time. */
-export function HomePrompt(): ReactNode {
+export const HomePrompt = memo(function HomePrompt(): ReactNode {
   const { partner } = useMembers();
   const { data: settlement } = useLatestSettlement();
   const { toReview } = useAgreements();
@@ -18,4 +18,4 @@ export function HomePrompt(): ReactNode {
     return <ReopenRequestCard settlement={settlement} />;
   }
   return toReview.length > 0 ? <AgreementCard agreements={toReview} /> : <PushPrompt />;
-}
+});

@@ -7,42 +7,20 @@ import { ScrollView } from 'react-native';
 import { invalidateQueriesFor } from '@/api/invalidation';
 import { AdBanner } from '@/components/AdBanner';
 import { Button } from '@/components/Button';
-import { OfflineBanner } from '@/components/OfflineBanner';
-import { QueryState } from '@/components/QueryState';
 import { Screen, screenContentStyle } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useOutbox } from '@/context/OutboxContext';
-import { useHousehold } from '@/hooks/useAccount';
-import { useHome } from '@/hooks/useHome';
 import type { TabScreenProps } from '@/navigation/types';
 import { createThemedStyles, radii, sizes, spacing } from '@/theme';
 
-import { DuePeriodCard } from './DuePeriodCard';
-import { EarningsCard } from './EarningsCard';
-import { HomeHeader } from './HomeHeader';
-import { HomePrompt } from './HomePrompt';
-import { QuickLogPills } from './QuickLogPills';
-import { RecentEntries } from './RecentEntries';
-import { RefusalNotices } from './RefusalNotices';
-
-const skeleton = (
-  <>
-    <Skeleton height={96} width="70%" />
-    <Skeleton height={144} radius={radii.hero} />
-    <Skeleton height={sizes.touchTarget} radius={radii.pill} />
-    <Skeleton height={190} />
-  </>
-);
+import { HomeContent } from './HomeContent';
 
 /** The current period at a glance, and the quickest ways to log a chore. */
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const query = useHome();
   const queryClient = useQueryClient();
   const outbox = useOutbox();
-  const { splitEnabled } = useHousehold();
   const refreshControl = useRefreshControl(() => {
     outbox.resume();
     return invalidateQueriesFor(queryClient, 'resync');
@@ -54,21 +32,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactNode {
         refreshControl={refreshControl}
         contentContainerStyle={[screenContentStyle, styles.content]}
       >
-        <QueryState query={query} skeleton={skeleton}>
-          {(home) => (
-            <>
-              <HomeHeader home={home} />
-              <EarningsCard earnings={home.earnings} />
-              <QuickLogPills today={home.today} />
-              {/* Whatever a tap on a pill can show or resize comes after the pills. */}
-              <OfflineBanner />
-              <RefusalNotices />
-              {splitEnabled && home.duePeriod && <DuePeriodCard period={home.duePeriod} />}
-              <HomePrompt />
-              <RecentEntries entries={home.entries} today={home.today} />
-            </>
-          )}
-        </QueryState>
+        <HomeContent />
       </ScrollView>
       <Button
         label={t('logChore')}

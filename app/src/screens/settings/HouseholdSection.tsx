@@ -11,6 +11,7 @@ import { useAmountFormat } from '@/hooks/useAmountFormat';
 import { useEssentialCosts } from '@/hooks/useEssentialCosts';
 import { useMembers } from '@/hooks/useMembers';
 import { useSettingFormat } from '@/hooks/useSettingFormat';
+import { useSettlementCount } from '@/hooks/useSettlements';
 
 import { CurrencyRow } from './CurrencyRow';
 import { SettingSwitch } from './SettingSwitch';
@@ -27,6 +28,7 @@ export function HouseholdSection(): ReactNode {
   const { partner } = useMembers();
   const costs = useEssentialCosts();
   const invite = useActiveInvite();
+  const { data: settlementCount } = useSettlementCount();
 
   return (
     <Section label={t('sections.household')}>
@@ -57,7 +59,11 @@ export function HouseholdSection(): ReactNode {
           value={costs.map(({ monthlyAmount }) => formatShortAmount(monthlyAmount)).join(' · ')}
           onPress={() => navigate('EssentialCosts')}
         />
-        <Row label={t('history')} onPress={() => navigate('History')} />
+        <Row
+          label={t('history')}
+          value={settlementCount ? String(settlementCount) : undefined}
+          onPress={() => navigate('History')}
+        />
         <Row label={t('activity:label')} onPress={() => navigate('Activity')} />
         <CurrencyRow />
         <TimeZoneRow />

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { fillFields, pressButton, pressControl } from '@/testing/forms';
 import {
   buildHousehold,
   buildMember,
+  buildSettlement,
   buildUser,
   createMemoryApi,
   renderApp,
@@ -17,6 +18,19 @@ function openSettings(options = {}) {
 function getSavedSettings(api) {
   return api.getRequests('PUT /settings').map(({ body }) => body);
 }
+
+it('counts the past settlements that were not replaced', async () => {
+  const settlements = [
+    buildSettlement(),
+    buildSettlement(),
+    buildSettlement({ state: 'replaced' }),
+  ];
+
+  await openSettings({ api: createMemoryApi({ settlements }) });
+
+  const row = screen.getByRole('button', { name: 'Past settlements' });
+  expect(await within(row).findByText('2')).toBeVisible();
+});
 
 describe('switches', () => {
   it('hides the Settle tab when the split is turned off', async () => {
