@@ -47,8 +47,9 @@ func NewService(db *gorm.DB) *Service {
 
 // ListActivity returns one page of what happened while the user was a member.
 func (s *Service) ListActivity(ctx context.Context, scope membership.Scope, page paging.Request) (api.ActivityList, error) {
+	// With IN, the planner expects one row and sorts the household's whole history for each page.
 	query := s.db.WithContext(ctx).
-		Where("household_id = ? AND ? IN (actor_id, partner_id)", scope.Household.ID, scope.Self.UserID)
+		Where("household_id = ? AND array_position(ARRAY[actor_id, partner_id], ?) IS NOT NULL", scope.Household.ID, scope.Self.UserID)
 	rows, nextCursor, err := paging.FindPage(query, newestFirst, page)
 	if err != nil {
 		return api.ActivityList{}, err
