@@ -52,7 +52,7 @@ test('Home offline, and after a refusal', async ({ couple, openApp, capture, t }
   await expect(pill).toBeVisible();
   await page.context().setOffline(true);
   await pill.click();
-  await expect(page.getByText(t('sync:pending'))).toBeVisible();
+  await expect(page.getByText(t('sync:pending'), { exact: true })).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden();
   await capture(page, 'home-offline');
 

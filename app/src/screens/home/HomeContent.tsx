@@ -20,7 +20,7 @@ const skeleton = (
     <Skeleton height={96} width="70%" />
     <Skeleton height={144} radius={radii.hero} />
     <Skeleton height={sizes.touchTarget} radius={radii.pill} />
-    <Skeleton height={190} />
+    <Skeleton height={100} />
   </>
 );
 
